@@ -12,7 +12,7 @@ namespace pingtone {
  * add them without a limiter of its own.
  */
 class OverlapLimiter {
-public:
+ public:
   static constexpr std::size_t kMaxOverlapCount = 4;
   /** The output delays of any two tones may differ by this much. */
   static constexpr double kLatencyMarginMs = 100;
@@ -23,7 +23,7 @@ public:
    */
   Pcm limitTone(Pcm samples, double timeMs);
 
-private:
+ private:
   struct ActiveTone {
     Pcm samples;
     double startTimeMs;
@@ -32,4 +32,4 @@ private:
   std::vector<ActiveTone> activeTones_;
 };
 
-} // namespace pingtone
+}  // namespace pingtone

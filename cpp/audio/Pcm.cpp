@@ -39,4 +39,4 @@ std::string encodeBase64(std::span<const std::int16_t> samples) {
   return text;
 }
 
-} // namespace pingtone
+}  // namespace pingtone

@@ -26,4 +26,4 @@ int getPeak(std::span<const std::int16_t> samples);
 /** Padded base64 of the samples in little-endian byte order. */
 std::string encodeBase64(std::span<const std::int16_t> samples);
 
-} // namespace pingtone
+}  // namespace pingtone

@@ -24,18 +24,16 @@ struct HarmonicSeries {
   double cutoffHz = kVoiceCutoffHz;
 };
 
-std::vector<Overtone> createOvertones(const HarmonicSeries &series,
-                                      double frequencyHz) {
+std::vector<Overtone> createOvertones(const HarmonicSeries& series, double frequencyHz) {
   std::vector<Overtone> overtones;
-  for (std::size_t harmonicNumber = 1 + series.step;
-       harmonicNumber <= kMaxHarmonicNumber; harmonicNumber += series.step) {
+  for (std::size_t harmonicNumber = 1 + series.step; harmonicNumber <= kMaxHarmonicNumber;
+       harmonicNumber += series.step) {
     const auto ratio = static_cast<double>(harmonicNumber);
     const double overtoneHz = ratio * frequencyHz;
     if (overtoneHz > kMaxOvertoneHz) {
       break;
     }
-    const double filterGain =
-        1 / std::sqrt(1 + std::pow(overtoneHz / series.cutoffHz, 4));
+    const double filterGain = 1 / std::sqrt(1 + std::pow(overtoneHz / series.cutoffHz, 4));
     overtones.push_back({
         .harmonicNumber = harmonicNumber,
         .amplitude = filterGain / std::pow(ratio, series.exponent),
@@ -45,12 +43,11 @@ std::vector<Overtone> createOvertones(const HarmonicSeries &series,
   return overtones;
 }
 
-} // namespace
+}  // namespace
 
 Timbre createVoiceTimbre(std::string_view voice, double frequencyHz) {
   if (voice == "sine") {
-    return {
-        .overtones = {}, .decayRate = kVoiceDecayRate, .overtoneDecayRate = 0};
+    return {.overtones = {}, .decayRate = kVoiceDecayRate, .overtoneDecayRate = 0};
   }
   if (voice == "triangle") {
     return {
@@ -74,9 +71,8 @@ Timbre createVoiceTimbre(std::string_view voice, double frequencyHz) {
         .overtoneDecayRate = 5,
     };
   }
-  throw std::invalid_argument(
-      "voice must be sine, triangle, square or pluck, received \"" +
-      std::string(voice) + "\"");
+  throw std::invalid_argument("voice must be sine, triangle, square or pluck, received \"" +
+                              std::string(voice) + "\"");
 }
 
 Timbre createLossTimbre(double frequencyHz) {
@@ -84,11 +80,10 @@ Timbre createLossTimbre(double frequencyHz) {
   // pitch. The dispersion lowers the peak that they would reach in phase.
   return {
       .overtones = createOvertones(
-          {.step = 1, .exponent = 0.4, .dispersion = 0.05, .cutoffHz = 600},
-          frequencyHz),
+          {.step = 1, .exponent = 0.4, .dispersion = 0.05, .cutoffHz = 600}, frequencyHz),
       .decayRate = 3,
       .overtoneDecayRate = 1,
   };
 }
 
-} // namespace pingtone
+}  // namespace pingtone

@@ -31,4 +31,4 @@ Timbre createVoiceTimbre(std::string_view voice, double frequencyHz);
 
 Timbre createLossTimbre(double frequencyHz);
 
-} // namespace pingtone
+}  // namespace pingtone

@@ -17,27 +17,26 @@ void checkRange(std::string_view name, double value, double min, double max) {
   if (std::isnan(value) || value < min || value > max) {
     std::ostringstream message;
     message.precision(15);
-    message << name << " must be from " << min << " to " << max << ", received "
-            << value;
+    message << name << " must be from " << min << " to " << max << ", received " << value;
     throw std::invalid_argument(message.str());
   }
 }
 
 void checkTime(double timeMs) {
   if (!std::isfinite(timeMs)) {
-    throw std::invalid_argument("timeMs must be finite, received " +
-                                std::to_string(timeMs));
+    throw std::invalid_argument("timeMs must be finite, received " + std::to_string(timeMs));
   }
 }
 
 /** Half the volume is 10 dB less, which is perceived as half as loud. */
-double getVolumeGain(double volume) { return std::pow(volume, 5.0 / 3); }
+double getVolumeGain(double volume) {
+  return std::pow(volume, 5.0 / 3);
+}
 
-} // namespace
+}  // namespace
 
-std::string ToneSynthesizer::renderTone(std::string_view voice,
-                                        double frequencyHz, double durationMs,
-                                        double volume, double timeMs) {
+std::string ToneSynthesizer::renderTone(std::string_view voice, double frequencyHz,
+                                        double durationMs, double volume, double timeMs) {
   checkRange("frequencyHz", frequencyHz, 200, 4000);
   checkRange("durationMs", durationMs, 20, 200);
   checkRange("volume", volume, 0, 1);
@@ -48,8 +47,7 @@ std::string ToneSynthesizer::renderTone(std::string_view voice,
       .endFrequencyHz = frequencyHz,
       .durationMs = durationMs,
   };
-  return encodeBase64(
-      limiter_.limitTone(renderWaveform(tone, getVolumeGain(volume)), timeMs));
+  return encodeBase64(limiter_.limitTone(renderWaveform(tone, getVolumeGain(volume)), timeMs));
 }
 
 std::string ToneSynthesizer::renderLossTone(double volume, double timeMs) {
@@ -61,8 +59,7 @@ std::string ToneSynthesizer::renderLossTone(double volume, double timeMs) {
       .endFrequencyHz = kLossEndFrequencyHz,
       .durationMs = kLossDurationMs,
   };
-  return encodeBase64(
-      limiter_.limitTone(renderWaveform(tone, getVolumeGain(volume)), timeMs));
+  return encodeBase64(limiter_.limitTone(renderWaveform(tone, getVolumeGain(volume)), timeMs));
 }
 
-} // namespace pingtone
+}  // namespace pingtone

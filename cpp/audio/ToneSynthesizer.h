@@ -16,19 +16,19 @@ namespace pingtone {
  * out-of-range argument throws `std::invalid_argument`.
  */
 class ToneSynthesizer {
-public:
+ public:
   /**
    * `voice` is sine, triangle, square or pluck. `frequencyHz` is from 200 to
    * 4000, and `durationMs` from 20 to 200.
    */
-  std::string renderTone(std::string_view voice, double frequencyHz,
-                         double durationMs, double volume, double timeMs);
+  std::string renderTone(std::string_view voice, double frequencyHz, double durationMs,
+                         double volume, double timeMs);
 
   /** A 200 ms tone that falls from 80 Hz. */
   std::string renderLossTone(double volume, double timeMs);
 
-private:
+ private:
   OverlapLimiter limiter_;
 };
 
-} // namespace pingtone
+}  // namespace pingtone

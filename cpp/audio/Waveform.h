@@ -17,6 +17,6 @@ struct Tone {
  * Renders `tone` with an envelope that starts and ends at zero. At `gain` 1
  * every timbre has the same RMS level, unless its peak would near full scale.
  */
-Pcm renderWaveform(const Tone &tone, double gain);
+Pcm renderWaveform(const Tone& tone, double gain);
 
-} // namespace pingtone
+}  // namespace pingtone

@@ -14,20 +14,16 @@ namespace pingtone {
  * JavaScript thread, and the runtime converts an exception into an `Error`.
  */
 class ToneSynthesizerModule
-    : public facebook::react::NativeToneSynthesizerCxxSpec<
-          ToneSynthesizerModule> {
-public:
-  explicit ToneSynthesizerModule(
-      std::shared_ptr<facebook::react::CallInvoker> jsInvoker);
+    : public facebook::react::NativeToneSynthesizerCxxSpec<ToneSynthesizerModule> {
+ public:
+  explicit ToneSynthesizerModule(std::shared_ptr<facebook::react::CallInvoker> jsInvoker);
 
-  std::string renderTone(facebook::jsi::Runtime &runtime,
-                         const std::string &voice, double frequencyHz,
-                         double durationMs, double volume, double timeMs);
-  std::string renderLossTone(facebook::jsi::Runtime &runtime, double volume,
-                             double timeMs);
+  std::string renderTone(facebook::jsi::Runtime& runtime, const std::string& voice,
+                         double frequencyHz, double durationMs, double volume, double timeMs);
+  std::string renderLossTone(facebook::jsi::Runtime& runtime, double volume, double timeMs);
 
-private:
+ private:
   ToneSynthesizer synthesizer_;
 };
 
-} // namespace pingtone
+}  // namespace pingtone
