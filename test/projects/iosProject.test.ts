@@ -1,6 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {XcodeProject, type AnyBuildPhase} from '@bacons/xcode';
+import {
+  PBXFileReference,
+  XcodeProject,
+  type AnyBuildPhase,
+} from '@bacons/xcode';
 import {version} from '../../package.json';
 import {listFiles, readText, ROOT_DIRECTORY} from './ios/projectFiles';
 
@@ -13,7 +17,9 @@ if (!target) {
 
 function listPhaseFiles(phase: AnyBuildPhase): string[] {
   return phase.props.files
-    .map(file => file.props.fileRef?.getRealPath() ?? '')
+    .map(file => file.props.fileRef)
+    .filter(PBXFileReference.is)
+    .map(fileReference => fileReference.getRealPath())
     .map(filePath => path.relative(ROOT_DIRECTORY, filePath))
     .sort();
 }
