@@ -14,6 +14,7 @@ import type {
   BackgroundExecution,
 } from '../services/BackgroundExecution';
 import type {Subscribable} from '../utils/Emitter';
+import {formatLossPct} from '../utils/format';
 import type {SettingsStore} from './settingsStore';
 import type {StorageStatusStore} from './storageStatusStore';
 
@@ -30,7 +31,7 @@ function getStatusText(session: Session, latestReply: Reply | null): string {
   if (!isSessionActive(session)) {
     return 'Saving…';
   }
-  const lossText = `${session.stats.lossPct.toFixed(1)}% loss`;
+  const lossText = `${formatLossPct(session.stats.lossPct)}% loss`;
   if (session.state === 'paused') {
     return latestReply ? `Paused · ${lossText}` : 'Paused';
   }
