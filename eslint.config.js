@@ -13,10 +13,10 @@ const LAYERS = [
 ];
 
 function restrictImports(files, directories) {
+  // Screens may import the route types.
   const pattern = {
-    regex: `^(\\.\\.?/)+(${[...directories, 'dev', 'test', 'bench'].join('|')})/`,
+    regex: `^(\\.\\.?/)+(${[...directories, 'dev', 'test', 'bench'].join('|')})/(?!routes$)`,
     message: 'Imports point one way; see docs/architecture.md.',
-    allowTypeImports: directories.length === 1,
   };
   const iconPattern = {
     regex: '^lucide-react-native$',
@@ -35,6 +35,7 @@ function restrictImports(files, directories) {
 module.exports = [
   {ignores: ['**/build/', 'coverage/', 'ios/Pods/', 'vendor/']},
   ...reactNativeConfig,
+  {rules: {'react/react-in-jsx-scope': 'off'}},
   ...typescriptEslint.configs.strictTypeChecked.map(config => ({
     ...config,
     files: ['**/*.{ts,tsx,mts}'],
@@ -43,7 +44,9 @@ module.exports = [
     files: ['**/*.{ts,tsx,mts}'],
     languageOptions: {parserOptions: {projectService: true}},
     rules: {
-      'no-void': ['error', {allowAsStatement: true}],
+      'no-void': 'off',
+      // `memo(function Name() {})` names the component for React's tools.
+      '@typescript-eslint/no-shadow': 'off',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-confusing-void-expression': [
         'error',

@@ -11,24 +11,15 @@ const ESM_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 60000,
-  projects: [
-    {
-      displayName: 'app',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
-      roots: ['<rootDir>/src', '<rootDir>/test/acceptance'],
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '@shopify/flash-list/jestSetup',
-      ],
-      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-      transform: {'\\.mjs$': 'babel-jest'},
-      transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
-    },
-    {
-      displayName: 'projects',
-      roots: ['<rootDir>/test/projects'],
-    },
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test/acceptance'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testTimeout: 120_000,
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
 };

@@ -88,3 +88,5 @@ export function computeStats(totals: Totals, pendingCount: number): Stats {
     stabilityPct: computeStabilityPct(totals.recentRtts),
   };
 }
+
+export const EMPTY_STATS = computeStats(EMPTY_TOTALS, 0);

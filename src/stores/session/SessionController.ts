@@ -35,15 +35,15 @@ export class SessionController {
   }
 
   /**
-   * Ends the active session and starts one for `host`, which is normalized. Does
-   * nothing while offline, or when `host` is already the active target.
+   * Ends the active session and starts one for `host`, which is normalized, unless
+   * it is already the active target. Returns false, and does nothing, offline.
    */
-  start(host: string): void {
+  start(host: string): boolean {
     const {live, isOnline} = this.store.getState();
     const isActiveTarget =
       live?.session.host === host && isSessionActive(live.session);
     if (!isOnline || isActiveTarget) {
-      return;
+      return isOnline;
     }
     this.stop();
     this.run = new SessionRun({
@@ -55,6 +55,7 @@ export class SessionController {
       onEvent: event => this.events.emit(event),
     });
     void this.run.start();
+    return true;
   }
 
   pause(): void {

@@ -1,0 +1,91 @@
+import {useState, type JSX, type ReactNode} from 'react';
+import {View} from 'react-native';
+import type {HostForm} from '../../hooks/useHostForm';
+import {useLayoutClass} from '../../hooks/useLayoutClass';
+import {createThemedStyles} from '../../hooks/useTheme';
+import {METRICS} from '../../styles/theme';
+import {TextField} from '../ui/TextField';
+import {HostLabel} from './HostLabel';
+
+interface Props {
+  form: HostForm;
+  hasError: boolean;
+  /** Shown below the text. */
+  resolvedIp?: string | null;
+  trailing?: ReactNode;
+}
+
+export function HostField({
+  form,
+  hasError,
+  resolvedIp,
+  trailing,
+}: Props): JSX.Element {
+  const styles = useStyles();
+  const {widthClass} = useLayoutClass();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.frame,
+        isFocused && styles.focusedFrame,
+        hasError && styles.errorFrame,
+      ]}>
+      <View style={styles.content}>
+        <TextField
+          testID="host-input"
+          aria-label="Host or IP address"
+          accessibilityHint={resolvedIp ? `Address ${resolvedIp}` : undefined}
+          placeholder={
+            widthClass === 'regular' ? 'Host or IP address' : 'Host or IP'
+          }
+          isMono={form.text !== ''}
+          value={form.text}
+          onChangeText={form.setText}
+          onSubmitEditing={form.submitText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          inputMode="url"
+          enterKeyHint="go"
+          submitBehavior="submit"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          selectTextOnFocus
+          style={styles.input}
+        />
+        {!isFocused && form.text !== '' && (
+          <View aria-hidden style={styles.cover}>
+            <HostLabel host={form.text} resolvedIp={resolvedIp} />
+          </View>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  frame: {
+    flex: 1,
+    height: METRICS.controlHeight,
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.controlBackground,
+    borderRadius: METRICS.radius,
+    backgroundColor: colors.controlBackground,
+  },
+  focusedFrame: {borderColor: colors.textSecondary},
+  errorFrame: {borderColor: colors.criticalText},
+  content: {flex: 1, marginLeft: METRICS.cardPadding - 1},
+  input: {flex: 1},
+  // An input cuts long text mid-character, so a label covers it between edits.
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    backgroundColor: colors.controlBackground,
+  },
+}));
