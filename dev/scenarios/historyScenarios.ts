@@ -1,4 +1,4 @@
 import type {Scenario} from './startScenario';
 
-/** Scenarios for History and Session Detail. */
+/** Scenarios for History and Settings. */
 export const HISTORY_SCENARIOS: Record<string, Scenario> = {};

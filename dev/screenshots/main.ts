@@ -1,5 +1,6 @@
 // Usage: npm run screenshots [-- <state pattern> [<variant pattern>]]
 import {withProductionPreview, type Preview} from '../browser';
+import {DETAIL_STATES} from './detailStates';
 import {HISTORY_STATES} from './historyStates';
 import {MONITOR_STATES} from './monitorStates';
 import {PING_STATES} from './pingStates';
@@ -13,12 +14,13 @@ const STATES = Object.entries({
   ping: PING_STATES,
   monitor: MONITOR_STATES,
   history: HISTORY_STATES,
+  detail: DETAIL_STATES,
   settings: SETTINGS_STATES,
-}).flatMap(([tab, states]) =>
+}).flatMap(([screen, states]) =>
   Object.entries(states).map(([name, state]) => ({
     ...state,
-    tab,
-    name: `${tab}-${name}`,
+    tab: screen === 'detail' ? 'history' : screen,
+    name: `${screen}-${name}`,
   })),
 );
 
