@@ -29,15 +29,17 @@ async function runCmake(cmakeArguments: string[]): Promise<void> {
   }
 }
 
-/** Builds the stdio engine if it is stale, and returns the executable's path. */
-export async function buildEngine(
-  buildDirectory = BUILD_DIRECTORY,
+/** Builds a CMake project if it is stale, and returns the executable's path. */
+export async function buildExecutable(
+  sourceDirectory: string,
+  buildDirectory: string,
+  executableName: string,
 ): Promise<string> {
-  const executablePath = path.join(buildDirectory, 'pingtone-engine');
+  const executablePath = path.join(buildDirectory, executableName);
   if (!existsSync(executablePath)) {
     await runCmake([
       '-S',
-      SOURCE_DIRECTORY,
+      sourceDirectory,
       '-B',
       buildDirectory,
       '-DCMAKE_BUILD_TYPE=Release',
@@ -46,4 +48,8 @@ export async function buildEngine(
   const jobCount = String(availableParallelism());
   await runCmake(['--build', buildDirectory, '--parallel', jobCount]);
   return executablePath;
+}
+
+export function buildEngine(): Promise<string> {
+  return buildExecutable(SOURCE_DIRECTORY, BUILD_DIRECTORY, 'pingtone-engine');
 }

@@ -15,10 +15,9 @@ const CONNECTION_FAILURE =
 const SOCKET_FAILURE =
   'This computer permits neither an ICMP socket nor the ping command. On Linux, run: sudo sysctl net.ipv4.ping_group_range="0 2147483647" and reload this page.';
 
-function openWebSocket(): Promise<WebSocket> {
+function waitUntilOpen(socket: WebSocket): Promise<void> {
   return new Promise((resolve, reject) => {
-    const socket = new WebSocket(`ws://${location.host}${ENGINE_PATH}`);
-    socket.addEventListener('open', () => resolve(socket));
+    socket.addEventListener('open', () => resolve());
     socket.addEventListener('close', () =>
       reject(new Error(CONNECTION_FAILURE)),
     );
@@ -32,7 +31,7 @@ function openWebSocket(): Promise<WebSocket> {
 export async function connectEngine(
   onFailure: (message: string) => void,
 ): Promise<EngineConnection> {
-  const socket = await openWebSocket();
+  const socket = new WebSocket(`ws://${location.host}${ENGINE_PATH}`);
   let isConnected = false;
   const client = new EngineClient(
     line => socket.send(line),
@@ -48,6 +47,7 @@ export async function connectEngine(
   socket.addEventListener('close', () =>
     client.handleFailure(CONNECTION_FAILURE),
   );
+  await waitUntilOpen(socket);
 
   const {pingProbe, toneSynthesizer} = client;
   const isPermitted = await pingProbe.openSession('127.0.0.1');
