@@ -14,7 +14,8 @@ export type AudioSessionEvent =
 export interface Spec extends TurboModule {
   /**
    * Activates the audio session in `category`, mixed with other apps, and starts
-   * rendering unless the engine already runs. Rejects when the system refuses.
+   * rendering unless the engine already runs. A change to `playback` drops the
+   * unfinished tones. Rejects when the system refuses.
    */
   startOutput(category: AudioCategory, sampleRateHz: number): Promise<void>;
   /** Destroys the engine and deactivates the audio session. Idempotent. */
@@ -22,7 +23,7 @@ export interface Spec extends TurboModule {
   /** Mixes mono 16-bit PCM into the output, or drops it when none is running. */
   playSamples(pcmBase64: string): void;
   /**
-   * Plays an inaudible 300 ms system sound and resolves to the milliseconds
+   * Plays an inaudible 500 ms system sound and resolves to the milliseconds
    * until its completion. The system skips the sound in silent mode.
    */
   measureSystemSound(): Promise<number>;

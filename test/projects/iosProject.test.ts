@@ -108,12 +108,12 @@ describe('assets', () => {
     });
   });
 
-  it('has a silent mode check that lasts 300 ms', () => {
+  it('has a silent mode check that lasts 500 ms', () => {
     const wav = fs.readFileSync(
       path.join(ROOT_DIRECTORY, 'ios/Pingtone/Audio/SilentModeCheck.wav'),
     );
     const bytesPerSecond = wav.readUInt32LE(28);
     const dataBytes = wav.readUInt32LE(40);
-    expect(dataBytes / bytesPerSecond).toBe(0.3);
+    expect(dataBytes / bytesPerSecond).toBe(0.5);
   });
 });

@@ -59,3 +59,13 @@ it.each([
 it('drops unfinished tones when cleared', () => {
   expect(runMixer('add 16384 4 clear render 1')).toEqual(['0']);
 });
+
+it('plays a tone that is added after clearing', () => {
+  expect(runMixer('add 16384 4 clear add 8192 1 render 2')).toEqual(['0.25 0']);
+});
+
+it('reuses the buffers of cleared tones', () => {
+  expect(
+    runMixer(`${'add 2048 4 '.repeat(8)}clear render 1 add 8192 1 render 1`),
+  ).toEqual(['0', '0.25']);
+});

@@ -145,7 +145,15 @@ describe('silent switch', () => {
     expect(native.playedSamples).toEqual([PCM]);
   });
 
-  it.each(['active', 'inactive', 'background'] as const)(
+  it('leaves ambient tones to the system after a muted result', async () => {
+    const {clock, native, session} = await createRunningSession();
+    native.soundDurationMs = MUTED_SOUND_MS;
+    await clock.advanceBy(1000);
+    session.playSamples(PCM);
+    expect(native.playedSamples).toEqual([PCM]);
+  });
+
+  it.each(['inactive', 'background'] as const)(
     'drops tones and keeps rendering when muted while %s',
     async state => {
       const {clock, native, lifecycle, session} = await createRunningSession();

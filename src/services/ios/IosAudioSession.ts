@@ -73,13 +73,11 @@ export class IosAudioSession implements AudioOutput, BackgroundExecution {
   }
 
   /**
-   * Playback ignores the silent switch, so it needs an audible result. Ambient
-   * obeys it, but a tone that it mutes would sound after a change to playback.
+   * Playback ignores the silent switch, so it needs an audible result. Under
+   * ambient the system applies the switch, so a wrong result costs no tone.
    */
   private canPlay(): boolean {
-    return this.category === 'playback'
-      ? this.detector.mode === 'audible'
-      : this.detector.mode !== 'muted';
+    return this.category === 'ambient' || this.detector.mode === 'audible';
   }
 
   private updateOutput(): void {

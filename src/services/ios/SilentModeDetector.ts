@@ -3,7 +3,10 @@ import {Emitter} from '../../utils/Emitter';
 import type {Clock} from '../Clock';
 
 const CHECK_INTERVAL_MS = 1000;
-/** The sound lasts 300 ms, and a skipped one normally completes within 100 ms. */
+/**
+ * The 500 ms sound can complete after only 300 ms, and a skipped one normally
+ * completes within 100 ms.
+ */
 const MIN_AUDIBLE_DURATION_MS = 200;
 
 export type SilentMode = 'unknown' | 'muted' | 'audible';
