@@ -1,6 +1,6 @@
 import {useEffect, type JSX} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
@@ -25,9 +25,6 @@ function ThemedApp(): JSX.Element {
 
   return (
     <ColorSchemeContext value={scheme}>
-      <StatusBar
-        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
-      />
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <AppNavigation />
       </ErrorBoundary>

@@ -23,11 +23,20 @@ function restrictImports(files, directories) {
     message: 'Import each icon by path; the package root adds 2.3 MB.',
     allowTypeImports: true,
   };
+  const hermesPattern = {
+    regex: '^d3-array$',
+    importNames: ['median', 'medianIndex', 'quantile', 'quantileIndex'],
+    message:
+      'These need Float64Array.from(iterator), which is empty on Hermes.',
+  };
   return {
     files,
     ignores: ['**/*.test.*'],
     rules: {
-      'no-restricted-imports': ['error', {patterns: [pattern, iconPattern]}],
+      'no-restricted-imports': [
+        'error',
+        {patterns: [pattern, iconPattern, hermesPattern]},
+      ],
     },
   };
 }

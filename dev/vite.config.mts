@@ -5,15 +5,15 @@ import {createEnginePlugin} from './engine/enginePlugin.ts';
 import {createScenarioListPlugin} from './scenarioListPlugin.ts';
 
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
-const WORKLET_SOURCES =
-  /^(?!.*node_modules).*\/src\/.*\.tsx?$|\/react-native-gesture-handler\/.*\.js$/;
+const APP_SOURCES = /^(?!.*node_modules).*\/src\/.*\.tsx?$/;
+const GESTURE_SOURCES = /\/react-native-gesture-handler\/.*\.js$/;
 
 /** Runs the Babel plugin that Metro runs for the phone. */
-function createWorkletsPlugin(): Plugin {
+function createWorkletsPlugin(sources: RegExp[]): Plugin {
   return {
     name: 'worklets',
     transform: {
-      filter: {id: WORKLET_SOURCES, code: /worklet|reanimated|Gesture/},
+      filter: {id: sources, code: /worklet|reanimated|Gesture/},
       async handler(source, filename) {
         const result = await transformAsync(source, {
           filename,
@@ -34,7 +34,7 @@ export default defineConfig(({command}) => {
     cacheDir: '../node_modules/.vite',
     define,
     plugins: [
-      createWorkletsPlugin(),
+      createWorkletsPlugin([APP_SOURCES, GESTURE_SOURCES]),
       createEnginePlugin(),
       createScenarioListPlugin(),
     ],
@@ -47,7 +47,7 @@ export default defineConfig(({command}) => {
       rolldownOptions: {
         resolve: {extensions: EXTENSIONS},
         transform: {define},
-        plugins: [createWorkletsPlugin()],
+        plugins: [createWorkletsPlugin([GESTURE_SOURCES])],
       },
     },
     server: {host: '127.0.0.1', port: 5173, strictPort: true},

@@ -29,6 +29,7 @@ export const LIVE_SCENARIOS: Record<string, Scenario> = {
     runSession('ap.example.net', createScript({baseMs: 190, spreadMs: 30}), 96),
   lan: ({runSession}) =>
     runSession('router', createScript({baseMs: 0.3, spreadMs: 0.5}), 96),
+  capped: ({runSession}) => runSession('1.1.1.1', GOOD, 3600),
   starting: ({runSession}) => runSession('1.1.1.1', GOOD, 3),
   waiting: ({runSession}) => runSession('example.com', DEAD, 1),
   async 'every-row'({runSession, stores, clock}) {

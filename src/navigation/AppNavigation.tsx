@@ -36,14 +36,19 @@ function Tabs(): JSX.Element {
 
 export function AppNavigation(): JSX.Element {
   const {background} = useColors();
+  const isDark = use(ColorSchemeContext) === 'dark';
   const theme = {
     ...DefaultTheme,
-    dark: use(ColorSchemeContext) === 'dark',
+    dark: isDark,
     colors: {...DefaultTheme.colors, background},
   };
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={{
+          ...SCREEN_OPTIONS,
+          statusBarStyle: isDark ? 'light' : 'dark',
+        }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       </Stack.Navigator>

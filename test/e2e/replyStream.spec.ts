@@ -22,13 +22,13 @@ test('shows the newest reply at the top', async ({page}) => {
 test('holds still while scrolled back, also while rows are trimmed', async ({
   page,
 }) => {
-  await page.goto('/?scenario=good&frozen');
-  await page.getByTestId('reply-row-96').waitFor();
-  await scrollBack(page, 1800);
-  const row = page.getByTestId('reply-row-43');
+  await page.goto('/?scenario=capped&frozen');
+  await scrollBack(page, 3600 * 36);
+  const row = page.getByTestId('reply-row-5');
+  await expect(row).toBeInViewport();
   const position = await row.boundingBox();
-  await advanceTime(page, 3_700_000);
-  await expect(page.getByText('3,700 new replies')).toBeVisible();
+  await advanceTime(page, 50_000);
+  await expect(page.getByText('50 new replies')).toBeVisible();
   expect(await row.boundingBox()).toEqual(position);
 });
 

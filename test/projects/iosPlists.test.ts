@@ -34,8 +34,8 @@ describe('Info.plist', () => {
     ]);
   });
 
-  it("leaves the status bar to React Native's StatusBar", () => {
-    expect(info.UIViewControllerBasedStatusBarAppearance).toBe(false);
+  it('leaves the status bar to the statusBarStyle of the navigator', () => {
+    expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
   });
 
   it('has one scene with the scene delegate', () => {
