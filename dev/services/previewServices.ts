@@ -24,7 +24,7 @@ export async function createPreviewServices(
       hasLocalNetworkPermissionPrompt: false,
       subscribe: () => doNothing,
       acquireGateway: () => engine.getGateway(),
-      releaseGateway: doNothing,
+      releaseGateway: () => Promise.resolve(),
     },
     pingProbe: engine.pingProbe,
     sonarPlayer: createSonarPlayer({

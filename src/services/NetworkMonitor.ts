@@ -18,5 +18,5 @@ export interface NetworkMonitor extends Subscribable<NetworkStatus> {
    */
   acquireGateway(): Promise<string | null>;
   /** Idempotent, and ordered after any earlier `acquireGateway` call. */
-  releaseGateway(): void;
+  releaseGateway(): Promise<void>;
 }

@@ -9,7 +9,7 @@ export interface Spec extends TurboModule {
    * with the zone of a link-local one. Android binds the process to that network.
    */
   acquireGateways(): Promise<string[]>;
-  releaseGateways(): void;
+  releaseGateways(): Promise<void>;
   /** Whether any network is connected, with or without Internet. */
   readonly onNetworkChange: CodegenTypes.EventEmitter<{isConnected: boolean}>;
 }

@@ -30,7 +30,8 @@ export class FakeNetworkMonitor implements NetworkMonitor {
     return Promise.resolve(this.gateway);
   }
 
-  releaseGateway(): void {
+  releaseGateway(): Promise<void> {
     this.isGatewayAcquired = false;
+    return Promise.resolve();
   }
 }

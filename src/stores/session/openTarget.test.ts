@@ -24,6 +24,7 @@ it('discards a resolution that a new target made stale', async () => {
   const {clock, controller, pingProbe, getSession} = createControllerHarness();
   pingProbe.resolutionDelayMs = 500;
   controller.start('slow.invalid');
+  await clock.advanceBy(0);
   pingProbe.resolutionDelayMs = 0;
   controller.start('192.0.2.1');
   await clock.advanceBy(1100);
@@ -47,6 +48,16 @@ it('releases the gateway network on Stop', async () => {
   await clock.advanceBy(0);
   controller.stop();
   expect(networkMonitor.isGatewayAcquired).toBe(false);
+});
+
+it('looks up no host while the gateway network is still bound', async () => {
+  const {clock, controller, networkMonitor, pingProbe} =
+    createControllerHarness();
+  controller.start('router');
+  networkMonitor.releaseGateway = () => new Promise(() => {});
+  controller.start('example.com');
+  await clock.advanceBy(0);
+  expect(pingProbe.resolvedHosts).toEqual([]);
 });
 
 it('fails with gateway when there is none', async () => {

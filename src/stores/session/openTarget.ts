@@ -13,22 +13,31 @@ export type OpenResult =
   | {ip: string; errorCode: null}
   | {ip: string | null; errorCode: SessionErrorCode};
 
+async function lookUpAddress(
+  {networkMonitor, pingProbe}: ProbeServices,
+  host: string,
+): Promise<string | null> {
+  if (host === ROUTER_HOST) {
+    return networkMonitor.acquireGateway();
+  }
+  // The release by a previous "router" session may still be in progress.
+  await networkMonitor.releaseGateway();
+  return pingProbe.resolveHost(host);
+}
+
 async function resolveAddress(
-  {clock, networkMonitor, pingProbe}: ProbeServices,
+  services: ProbeServices,
   host: string,
   signal: AbortSignal,
 ): Promise<string | null> {
+  const {clock} = services;
   const timer = new AbortController();
   const cancelTimer = () => timer.abort();
   signal.addEventListener('abort', cancelTimer);
 
-  const lookup =
-    host === ROUTER_HOST
-      ? networkMonitor.acquireGateway()
-      : pingProbe.resolveHost(host);
   const deadlineMs = clock.getMonotonicTimeMs() + RESOLUTION_TIMEOUT_MS;
   const ip = await Promise.race([
-    lookup.catch(() => null),
+    lookUpAddress(services, host).catch(() => null),
     clock.waitUntil(deadlineMs, timer.signal).then(() => null),
   ]);
   cancelTimer();
@@ -52,6 +61,6 @@ export async function openTarget(
 export function closeTarget(services: ProbeServices, host: string): void {
   services.pingProbe.closeSession();
   if (host === ROUTER_HOST) {
-    services.networkMonitor.releaseGateway();
+    void services.networkMonitor.releaseGateway();
   }
 }
