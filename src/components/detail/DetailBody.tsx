@@ -1,0 +1,111 @@
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import type {JSX} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  getCompletedCount,
+  isSessionActive,
+  type Session,
+} from '../../domain/session';
+import type {SessionRecord} from '../../hooks/useSessionRecord';
+import {METRICS} from '../../styles/theme';
+import {FAILURES} from '../session/failures';
+import {OfflineBanner} from '../session/OfflineBanner';
+import {ReplyStream} from '../stream/ReplyStream';
+import {Banner} from '../ui/Banner';
+import {Button} from '../ui/Button';
+import {Card} from '../ui/Card';
+import {EmptyState} from '../ui/EmptyState';
+import {ScrollPage} from '../ui/ScrollPage';
+import {DetailStats} from './DetailStats';
+import {LatencyChart} from './LatencyChart';
+import {describeRetention} from './sessionText';
+import {SummaryCard} from './SummaryCard';
+
+type Props = SessionRecord & {session: Session};
+
+/** Says why there is no chart and no table. */
+function MissingReplies({session, content, retry}: Props): JSX.Element {
+  if (getCompletedCount(session.stats) === 0) {
+    if (session.errorCode !== null) {
+      const {glyph, title, message} = FAILURES[session.errorCode];
+      return <EmptyState glyph={glyph} title={title} message={message} />;
+    }
+    return (
+      <EmptyState
+        glyph={CircleSlash}
+        title={isSessionActive(session) ? 'No replies yet' : 'No replies'}
+        message={
+          isSessionActive(session)
+            ? 'They appear here as pings complete.'
+            : 'This session ended before its first ping completed.'
+        }
+      />
+    );
+  }
+  return content === 'loading' ? (
+    <EmptyState title="Loading replies" />
+  ) : (
+    <EmptyState
+      glyph={HardDrive}
+      title="Couldn't read the replies"
+      message="The statistics above are still correct.">
+      <Button label="Try again" variant="secondary" onPress={retry} />
+    </EmptyState>
+  );
+}
+
+export function DetailBody(props: Props): JSX.Element {
+  const {session, content} = props;
+  const completedCount = getCompletedCount(session.stats);
+  const loaded = typeof content === 'string' ? null : content;
+  const failure = session.errorCode && FAILURES[session.errorCode];
+  const overview = (
+    <>
+      <OfflineBanner />
+      {failure && <Banner glyph={failure.glyph} title={failure.summary} />}
+      <SummaryCard session={session} />
+      {completedCount > 0 && (
+        <DetailStats session={session} replies={loaded?.replies ?? null} />
+      )}
+    </>
+  );
+
+  if (!loaded?.replies.length) {
+    return (
+      <ScrollPage>
+        {overview}
+        <Card isFlush style={styles.placeholder}>
+          <MissingReplies {...props} />
+        </Card>
+      </ScrollPage>
+    );
+  }
+  return (
+    <View style={styles.page}>
+      <ReplyStream
+        source={loaded.rows}
+        completedCount={completedCount}
+        header={
+          <>
+            {overview}
+            <LatencyChart
+              content={loaded}
+              intervalMs={session.intervalMs}
+              subtitle={describeRetention(session)}
+            />
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    paddingHorizontal: METRICS.pageMargin,
+    paddingVertical: METRICS.cardGap,
+  },
+  placeholder: {flexGrow: 1},
+});

@@ -1,0 +1,70 @@
+import {bisector} from 'd3-array';
+import {clamp} from '../utils/clamp';
+import {getEntryTimeMs} from './plot';
+import type {Reply, TimelineEntry} from './reply';
+
+/** The fully zoomed range still spans this many probe intervals. */
+const MIN_INTERVAL_COUNT = 8;
+
+/** In epoch milliseconds, with `spanMs` above 0. */
+export interface TimeRange {
+  startMs: number;
+  spanMs: number;
+}
+
+/** From the first of `replies` to the last, and at least one interval long. */
+export function getFullRange(
+  replies: readonly Reply[],
+  intervalMs: number,
+): TimeRange {
+  const startMs = replies[0]?.sentAt ?? 0;
+  const endMs = replies.at(-1)?.sentAt ?? 0;
+  return {startMs, spanMs: Math.max(endMs - startMs, intervalMs)};
+}
+
+export function isZoomable(fullRange: TimeRange, intervalMs: number): boolean {
+  return fullRange.spanMs > MIN_INTERVAL_COUNT * intervalMs;
+}
+
+/** Moves `range` by `ratio` of its own span, without leaving `fullRange`. */
+export function panRange(
+  range: TimeRange,
+  ratio: number,
+  fullRange: TimeRange,
+): TimeRange {
+  const startMs = clamp(
+    range.startMs + ratio * range.spanMs,
+    fullRange.startMs,
+    fullRange.startMs + fullRange.spanMs - range.spanMs,
+  );
+  return {startMs, spanMs: range.spanMs};
+}
+
+/** Magnifies by `scale`. The time at `focalRatio` of the span stays there. */
+export function zoomRange(
+  range: TimeRange,
+  {scale, focalRatio}: {scale: number; focalRatio: number},
+  fullRange: TimeRange,
+  intervalMs: number,
+): TimeRange {
+  const spanMs = clamp(
+    range.spanMs / scale,
+    MIN_INTERVAL_COUNT * intervalMs,
+    fullRange.spanMs,
+  );
+  const startMs = range.startMs + focalRatio * (range.spanMs - spanMs);
+  return panRange({startMs, spanMs}, 0, fullRange);
+}
+
+const timeBisector = bisector(getEntryTimeMs);
+
+/** The entries in `range`, and one on each side, so a line reaches the edges. */
+export function sliceTimeline(
+  timeline: readonly TimelineEntry[],
+  {startMs, spanMs}: TimeRange,
+): TimelineEntry[] {
+  return timeline.slice(
+    Math.max(timeBisector.left(timeline, startMs) - 1, 0),
+    timeBisector.right(timeline, startMs + spanMs) + 1,
+  );
+}
