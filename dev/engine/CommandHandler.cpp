@@ -1,5 +1,7 @@
 #include "CommandHandler.h"
 
+#include <charconv>
+#include <cmath>
 #include <cstdlib>
 #include <stdexcept>
 
@@ -18,7 +20,18 @@ std::vector<std::string> splitFields(const std::string& line) {
   return fields;
 }
 
+std::optional<int64_t> parseInteger(const std::string& text) {
+  int64_t value = 0;
+  const char* end = text.data() + text.size();
+  const auto result = std::from_chars(text.data(), end, value);
+  return result.ec == std::errc() && result.ptr == end ? std::optional(value) : std::nullopt;
+}
+
 double parseNumber(const std::string& text) {
+  // A probe has only integer arguments, for which `strtod` is needlessly slow.
+  if (const auto integer = parseInteger(text)) {
+    return static_cast<double>(*integer);
+  }
   char* end = nullptr;
   const double value = std::strtod(text.c_str(), &end);
   if (text.empty() || *end != '\0') {
@@ -42,7 +55,8 @@ std::string quoteJson(const std::string& text) {
 std::string formatOutcome(const ProbeOutcome& outcome) {
   std::string json = R"({"status":)" + quoteJson(getStatusName(outcome.status));
   if (outcome.status == ProbeStatus::ok) {
-    json += R"(,"rttMs":)" + std::to_string(outcome.rttMs);
+    // Whole nanoseconds with an exponent, which needs no floating-point formatting.
+    json += R"(,"rttMs":)" + std::to_string(std::llround(outcome.rttMs * 1e6)) + "e-6";
     json += R"(,"bytes":)" + std::to_string(outcome.bytes);
   } else if (outcome.status == ProbeStatus::error) {
     json += R"(,"reason":)" + quoteJson(getReasonName(outcome.reason));
@@ -54,7 +68,7 @@ std::string formatOutcome(const ProbeOutcome& outcome) {
 
 void CommandHandler::handleLine(const std::string& line) {
   const std::vector<std::string> fields = splitFields(line);
-  const int64_t id = std::strtoll(fields[0].c_str(), nullptr, 10);
+  const int64_t id = parseInteger(fields[0]).value_or(0);
   try {
     if (fields.size() < 2) {
       throw std::invalid_argument("request must have an ID and a method, received \"" + line + '"');
@@ -103,8 +117,9 @@ void CommandHandler::callMethod(int64_t id, const std::string& method,
 }
 
 void CommandHandler::writeResponse(int64_t id, const char* key, const std::string& json) {
+  const std::string line = R"({"id":)" + std::to_string(id) + ",\"" + key + "\":" + json + "}\n";
   const std::lock_guard lock(outputMutex_);
-  output_ << R"({"id":)" << id << R"(,")" << key << R"(":)" << json << "}\n" << std::flush;
+  writeOutput_(line);
 }
 
 }  // namespace pingtone

@@ -1,9 +1,10 @@
 #pragma once
 
 #include <cstdint>
+#include <functional>
 #include <mutex>
-#include <ostream>
 #include <string>
+#include <string_view>
 #include <vector>
 
 #include "audio/ToneSynthesizer.h"
@@ -17,7 +18,8 @@ namespace pingtone {
  */
 class CommandHandler {
  public:
-  explicit CommandHandler(std::ostream& output) : output_(output) {}
+  explicit CommandHandler(std::function<void(std::string_view)> writeOutput)
+      : writeOutput_(std::move(writeOutput)) {}
 
   void handleLine(const std::string& line);
 
@@ -25,7 +27,7 @@ class CommandHandler {
   void callMethod(int64_t id, const std::string& method, const std::vector<std::string>& arguments);
   void writeResponse(int64_t id, const char* key, const std::string& json);
 
-  std::ostream& output_;
+  std::function<void(std::string_view)> writeOutput_;
   std::mutex outputMutex_;
   ToneSynthesizer synthesizer_;
   // Declared last, because its thread writes responses until it is destroyed.
