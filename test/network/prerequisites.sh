@@ -30,5 +30,5 @@ require_build_prerequisites() {
 configure_build() {
   local build_directory=$1 sanitizers=$2
   cmake -S test/network -B "$build_directory" -G Ninja --log-level=WARNING \
-    -DCMAKE_CXX_COMPILER=clang++-19 -DSANITIZERS="$sanitizers" "${@:3}"
+    -DCMAKE_CXX_COMPILER=clang++-19 -DSANITIZERS="$sanitizers" "${@:3}" >/dev/null
 }
