@@ -82,7 +82,7 @@ export const HISTORY_SCENARIOS: Record<string, Scenario> = {
     const {toggleFavorite, setFavoriteLabel} =
       context.stores.favoritesStore.getState();
     toggleFavorite(LONGEST_HOST);
-    setFavoriteLabel(LONGEST_HOST, 'The backup server in the Frankfurt office');
+    setFavoriteLabel(LONGEST_HOST, 'The backup server in the Hamburg office');
     context.networkMonitor.setOnline(false);
   },
   'history-200': createLargeHistory(200),
@@ -98,7 +98,7 @@ export const HISTORY_SCENARIOS: Record<string, Scenario> = {
     context.keyValueStore.failsWrites = true;
     await context.runSession('9.9.9.9', GOOD, 48);
     context.stores.sessionController.pause();
-    await context.clock.advanceBy(0);
+    await context.stores.historyStore.getState().loadSessions();
     context.stores.historyStore.setState({unreadableCount: 2});
   },
 };

@@ -4,24 +4,26 @@ import {
   useCallback,
   useEffect,
   useRef,
-  useState,
   type ComponentRef,
   type JSX,
   type ReactNode,
+  type RefObject,
 } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type ViewProps,
 } from 'react-native';
 import {METRICS} from '../../styles/theme';
 import {clamp} from '../../utils/clamp';
 
 type ViewInstance = ComponentRef<typeof View>;
+type RowRef = RefObject<ViewInstance | null>;
 
-const RevealContext = createContext<((row: ViewInstance) => void) | null>(null);
+const RevealContext = createContext<((rowRef: RowRef) => void) | null>(null);
 
 /** Ends a screen above the keyboard. It measures from its parent, so it goes outermost. */
 export function KeyboardFrame({children}: {children: ReactNode}): JSX.Element {
@@ -33,29 +35,41 @@ export function KeyboardFrame({children}: {children: ReactNode}): JSX.Element {
   );
 }
 
-/** A scrolling column that keeps its active `FormRow` in view. */
+/** A scrolling column that keeps its most recently activated `FormRow` in view. */
 export function FormPage({children}: {children: ReactNode}): JSX.Element {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ViewInstance>(null);
-  const scrollOffset = useRef(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const revealedRowRef = useRef<RowRef | null>(null);
+  const viewport = useRef({offset: 0, height: 0});
 
-  // A new `viewportHeight` makes a new function, which the active row calls again.
-  const revealRow = useCallback(
-    (row: ViewInstance) => {
-      if (!contentRef.current) {
-        return;
-      }
-      row.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const minOffset = top + height + METRICS.cardGap - viewportHeight;
-        const y = clamp(scrollOffset.current, minOffset, top);
-        if (y !== scrollOffset.current) {
+  const revealRow = useCallback((rowRef: RowRef) => {
+    revealedRowRef.current = rowRef;
+    if (!contentRef.current) {
+      return;
+    }
+    rowRef.current?.measureLayout(
+      contentRef.current,
+      (_x, top, _width, rowHeight) => {
+        const {offset, height} = viewport.current;
+        const y = clamp(
+          offset,
+          top + rowHeight + METRICS.cardGap - height,
+          top,
+        );
+        if (y !== offset) {
           scrollRef.current?.scrollTo({y});
         }
-      });
-    },
-    [viewportHeight],
-  );
+      },
+    );
+  }, []);
+
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
+    const hasShrunk = layout.height < viewport.current.height;
+    viewport.current.height = layout.height;
+    if (hasShrunk && revealedRowRef.current) {
+      revealRow(revealedRowRef.current);
+    }
+  }
 
   return (
     <ScrollView
@@ -64,9 +78,9 @@ export function FormPage({children}: {children: ReactNode}): JSX.Element {
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={event => {
-        scrollOffset.current = event.nativeEvent.contentOffset.y;
+        viewport.current.offset = event.nativeEvent.contentOffset.y;
       }}
-      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
+      onLayout={handleLayout}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <RevealContext value={revealRow}>{children}</RevealContext>
       </View>
@@ -75,7 +89,7 @@ export function FormPage({children}: {children: ReactNode}): JSX.Element {
 }
 
 interface FormRowProps extends ViewProps {
-  /** Whether the row holds the focused field. */
+  /** Whether the row holds the focused field or a new error. */
   isActive: boolean;
 }
 
@@ -83,8 +97,8 @@ export function FormRow({isActive, ...props}: FormRowProps): JSX.Element {
   const revealRow = use(RevealContext);
   const rowRef = useRef<ViewInstance>(null);
   useEffect(() => {
-    if (isActive && rowRef.current) {
-      revealRow?.(rowRef.current);
+    if (isActive) {
+      revealRow?.(rowRef);
     }
   }, [isActive, revealRow]);
   return <View ref={rowRef} collapsable={false} {...props} />;
