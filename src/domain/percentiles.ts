@@ -1,5 +1,6 @@
-import {median, quickselect} from 'd3-array';
+import {quickselect} from 'd3-array';
 import {getSuccessfulRtts, type Reply} from './reply';
+import {computeMedianMs} from './rttStatistics';
 
 /** Both are null without a successful reply. */
 export interface Percentiles {
@@ -12,7 +13,7 @@ export function computePercentiles(replies: readonly Reply[]): Percentiles {
   const rtts = getSuccessfulRtts(replies);
   const p95Index = Math.ceil((95 * rtts.length) / 100) - 1;
   return {
-    medianMs: median(rtts) ?? null,
+    medianMs: computeMedianMs(rtts),
     p95Ms: quickselect(rtts, p95Index)[p95Index] ?? null,
   };
 }

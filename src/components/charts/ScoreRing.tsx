@@ -23,6 +23,9 @@ const SIZES = {
   small: {diameter: 80, strokeWidth: 7, scoreSize: 'title', gradeSize: 'small'},
 } as const;
 
+/** Easing draws the SVG on every frame, which a small step does not justify. */
+const MIN_EASED_CHANGE = 5;
+
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface Props {
@@ -44,7 +47,11 @@ export const ScoreRing = memo(function ScoreRing({score, size}: Props) {
 
   const arcScore = useSharedValue(score ?? 0);
   useEffect(() => {
-    arcScore.set(withTiming(score ?? 0, {duration: MOTION_DURATION_MS}));
+    const target = score ?? 0;
+    const isEased = Math.abs(target - arcScore.get()) >= MIN_EASED_CHANGE;
+    arcScore.set(
+      isEased ? withTiming(target, {duration: MOTION_DURATION_MS}) : target,
+    );
   }, [arcScore, score]);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - arcScore.get() / 100),

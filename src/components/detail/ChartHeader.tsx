@@ -10,7 +10,7 @@ import {Touchable} from '../ui/Touchable';
 import {Typography} from '../ui/Typography';
 
 /** Two lines of text, so that selecting a reply does not move the plot. */
-const HEIGHT = 44;
+const HEIGHT = 48;
 
 interface Props {
   /** Says which replies the chart covers, when it does not cover all. */

@@ -2,13 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type {JSX} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isSessionActive, type Session} from '../../domain/session';
+import {useLayoutClass} from '../../hooks/useLayoutClass';
 import {METRICS} from '../../styles/theme';
 import {SessionStatus} from '../session/SessionStatus';
 import {IconButton} from '../ui/IconButton';
 import {Typography} from '../ui/Typography';
 
 /** A longer host gets a smaller size and a second line. */
-const MAX_SHORT_HOST_LENGTH = 18;
+const MAX_SHORT_HOST_LENGTH = {regular: 18, crowded: 8};
 
 interface Props {
   session: Session | null;
@@ -18,7 +19,10 @@ interface Props {
 export function DetailHeader({session, onBack}: Props): JSX.Element {
   const title = session?.host ?? 'Session';
   const address = session?.resolvedIp ?? title;
-  const isShort = title.length <= MAX_SHORT_HOST_LENGTH;
+  const hasStatus = session !== null && isSessionActive(session);
+  const isCrowded = useLayoutClass().widthClass !== 'regular' && hasStatus;
+  const isShort =
+    title.length <= MAX_SHORT_HOST_LENGTH[isCrowded ? 'crowded' : 'regular'];
   return (
     <View style={styles.row}>
       <IconButton
@@ -48,7 +52,7 @@ export function DetailHeader({session, onBack}: Props): JSX.Element {
           </Typography>
         )}
       </View>
-      {session && isSessionActive(session) && <SessionStatus />}
+      {hasStatus && <SessionStatus />}
     </View>
   );
 }

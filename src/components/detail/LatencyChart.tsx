@@ -10,6 +10,7 @@ import {View, type AccessibilityActionEvent} from 'react-native';
 import {downsampleTimeline, getBucketMs} from '../../domain/downsample';
 import type {Reply} from '../../domain/reply';
 import {getFullRange, isZoomable} from '../../domain/timeRange';
+import {useLayoutClass} from '../../hooks/useLayoutClass';
 import type {SessionReplies} from '../../hooks/useSessionRecord';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {formatTime} from '../../utils/format';
@@ -24,7 +25,7 @@ import {ChartHeader} from './ChartHeader';
 import {computeChartLayout, findNearestReply} from './chartLayout';
 import {useChartView, type ChartAction} from './useChartView';
 
-const HEIGHT = 136;
+const HEIGHT = 132;
 
 /** Bounds the cost of a frame. A bucket is one to two strokes wide on a phone. */
 const MAX_BUCKET_COUNT = 200;
@@ -62,6 +63,7 @@ export const LatencyChart = memo(function LatencyChart({
 }: Props) {
   const styles = useStyles();
   const marginLeft = useAxisWidth();
+  const {widthClass} = useLayoutClass();
   const [size, handleLayout] = usePlotSize();
   const [selectedReply, setSelectedReply] = useState<Reply | null>(null);
   const fullRange = getFullRange(replies, intervalMs);
@@ -94,7 +96,7 @@ export const LatencyChart = memo(function LatencyChart({
     }
   }
 
-  const times = [0, 0.5, 1].map(ratio =>
+  const times = (widthClass === 'narrow' ? [0, 1] : [0, 0.5, 1]).map(ratio =>
     formatTime(range.startMs + ratio * range.spanMs),
   );
   return (
@@ -113,7 +115,7 @@ export const LatencyChart = memo(function LatencyChart({
           accessible
           accessibilityRole="adjustable"
           aria-label="Latency chart zoom"
-          aria-valuetext={`${times[0] ?? ''} to ${times[2] ?? ''}`}
+          aria-valuetext={`${times[0] ?? ''} to ${times.at(-1) ?? ''}`}
           accessibilityActions={ACTION_LIST}
           onAccessibilityAction={handleAction}
           onLayout={handleLayout}
@@ -153,7 +155,7 @@ export const LatencyChart = memo(function LatencyChart({
 });
 
 const useStyles = createThemedStyles(colors => ({
-  card: {paddingTop: 2, paddingBottom: 12},
+  card: {gap: 2, paddingTop: 2, paddingBottom: 12},
   plot: {height: HEIGHT, overflow: 'hidden'},
   cursor: {
     position: 'absolute',
@@ -162,5 +164,5 @@ const useStyles = createThemedStyles(colors => ({
     width: 1,
     backgroundColor: colors.textSecondary,
   },
-  times: {flexDirection: 'row', justifyContent: 'space-between', marginTop: 3},
+  times: {flexDirection: 'row', justifyContent: 'space-between'},
 }));
