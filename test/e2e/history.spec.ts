@@ -1,6 +1,9 @@
 import {expect, test} from '@playwright/test';
 import {drag} from './touch';
 
+/** Chromium drops a tap that interrupts a fling. */
+const FLING_MS = 500;
+
 async function showHistory(page, scenario) {
   await page.goto(`/?scenario=${scenario}&frozen`);
   await page.getByTestId('tab-history').tap();
@@ -16,6 +19,7 @@ function getRow(page, name) {
 async function swipeRow(page, row, distance = -140) {
   const y = (await row.boundingBox()).y + 20;
   await drag(page, {x: 200, y}, {x: 200 + distance, y});
+  await page.waitForTimeout(FLING_MS);
 }
 
 /** The number of rendered rows that are away from their resting position. */

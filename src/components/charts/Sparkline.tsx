@@ -1,4 +1,4 @@
-import {max} from 'd3-array';
+import {extent} from 'd3-array';
 import {line} from 'd3-shape';
 import {memo} from 'react';
 import Svg, {Path} from 'react-native-svg';
@@ -28,10 +28,9 @@ export const Sparkline = memo(function Sparkline({
 }: Props) {
   const colors = useColors();
   const stepWidth = (width - 2 * INSET) / Math.max(points.length - 1, 1);
-  const axisMaxMs = Math.max(
-    max(points, point => point.maxMs) ?? 0,
-    MIN_AXIS_MAX_MS,
-  );
+  const [lowestMs = 0, peakMs = 0] = extent(points, point => point.maxMs);
+  // Twice the lowest value puts a steady connection at half height.
+  const axisMaxMs = Math.max(peakMs, 2 * lowestMs, MIN_AXIS_MAX_MS);
   const baseline = height - 2 * LOSS_MARK_SIZE;
   const getX = (index: number) => INSET + index * stepWidth;
 

@@ -25,6 +25,10 @@ import {useOpenRow} from './useOpenRow';
 // Offset correction would keep a new session hidden above the first row.
 const NO_OFFSET_CORRECTION = {disabled: true};
 
+// The default of 2 rows per pass takes six layout passes to fill a screen.
+const FIRST_DRAW = {initialDrawBatchSize: 12};
+const DRAW_DISTANCE = 200;
+
 function getItemKey(item: HistoryItem): string {
   return item.key;
 }
@@ -80,6 +84,8 @@ export function SessionList({sessions, banners, onSelect}: Props): JSX.Element {
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={renderItem}
+        overrideProps={FIRST_DRAW}
+        drawDistance={DRAW_DISTANCE}
         onScroll={closeAnyRow}
         maintainVisibleContentPosition={NO_OFFSET_CORRECTION}
         ListHeaderComponent={banners}
