@@ -18,12 +18,23 @@ function reduceBucket(bucket: readonly TimelineEntry[]): TimelineEntry[] {
       lastLoss = entry;
     }
   }
-  const keptEntries = [lowest, highest, firstLoss, lastLoss, lastGap];
+  const keptEntries: (TimelineEntry | undefined)[] = [
+    lowest,
+    highest,
+    firstLoss,
+    lastLoss,
+    lastGap,
+  ];
+  if (highest && firstLoss) {
+    // Without its neighbors, a peak between two losses would shrink to a dot.
+    const index = bucket.indexOf(highest);
+    keptEntries.push(bucket[index - 1], bucket[index + 1]);
+  }
   return bucket.filter(entry => keptEntries.includes(entry));
 }
 
 /**
- * At most five entries per `bucketMs`, in their order, with every peak and loss
+ * At most seven entries per `bucketMs`, in their order, with every peak and loss
  * represented. Buckets are aligned to the epoch, so panning does not change them.
  */
 export function downsampleTimeline(

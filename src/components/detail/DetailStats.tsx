@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {computePercentiles} from '../../domain/percentiles';
 import type {Reply} from '../../domain/reply';
 import {getCompletedCount, type Session} from '../../domain/session';
+import {useLayoutClass, type WidthClass} from '../../hooks/useLayoutClass';
 import {
   buildRttCell,
   buildStatCells,
@@ -25,7 +26,10 @@ function formatOutage(durationMs: number): {value: string; unit: string} {
   return {value: String(Number((durationMs / unitMs).toFixed(1))), unit};
 }
 
-function buildSteadinessCells({stats, longestOutageMs}: Session): StatCell[] {
+function buildSteadinessCells(
+  {stats, longestOutageMs}: Session,
+  widthClass: WidthClass,
+): StatCell[] {
   const outage = formatOutage(longestOutageMs);
   return [
     {
@@ -36,7 +40,7 @@ function buildSteadinessCells({stats, longestOutageMs}: Session): StatCell[] {
     },
     {
       id: 'longest-outage',
-      label: 'Longest drop',
+      label: widthClass === 'compact' ? 'Max drop' : 'Longest drop',
       value: getCompletedCount(stats) > 0 ? outage.value : null,
       unit: outage.unit,
       color: longestOutageMs > 0 ? 'criticalText' : 'textPrimary',
@@ -56,6 +60,7 @@ export function DetailStats({session, replies}: Props): JSX.Element {
     () => computePercentiles(replies ?? []),
     [replies],
   );
+  const {widthClass} = useLayoutClass();
   const retention = describeRetention(session);
   return (
     <>
@@ -64,7 +69,7 @@ export function DetailStats({session, replies}: Props): JSX.Element {
           ...buildStatCells(session.stats),
           buildRttCell('median', 'Median', medianMs),
           buildRttCell('p95', '95th pct', p95Ms),
-          ...buildSteadinessCells(session),
+          ...buildSteadinessCells(session, widthClass),
         ]}
       />
       {retention !== null && (

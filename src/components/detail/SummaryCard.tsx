@@ -15,7 +15,7 @@ import {
 /** The score, when the session ran, and the settings that it used. */
 export function SummaryCard({session}: {session: Session}): JSX.Element {
   const {clock} = useAppStores().services;
-  const isStacked = useLayoutClass().widthClass === 'narrow';
+  const isStacked = useLayoutClass().widthClass !== 'regular';
   const hasScore = session.state !== 'failed' || session.finalScore !== null;
   const textStyle = isStacked && styles.centered;
   return (
