@@ -28,10 +28,13 @@ run_engine_tests() {
 
 run_module_tests() {
   # JavaScriptCore is not instrumented, so the sanitizers cannot see its locks or its heap.
-  LSAN_OPTIONS=suppressions=$PWD/test/network/jsi/leak-suppressions.txt:print_suppressions=0 \
+  # Its allocator and its concurrent collector suspend threads with a signal, which deadlocks
+  # under ThreadSanitizer, so both are off.
+  Malloc=1 JSC_useConcurrentGC=0 JSC_useJIT=0 \
+    LSAN_OPTIONS=suppressions=$PWD/test/network/jsi/leak-suppressions.txt:print_suppressions=0 \
     TSAN_OPTIONS=ignore_noninstrumented_modules=1 \
     run_isolated bash -c 'ip route add unreachable 192.0.2.3 && exec "$@"' bash \
-    "$1/jsi-host" "$BUILD_ROOT/modules.test.js"
+    timeout --verbose --signal=KILL 120 "$1/jsi-host" "$BUILD_ROOT/modules.test.js"
 }
 
 run_fuzzer() {
