@@ -1,5 +1,11 @@
 import {buildReplies, START_TIME_MS} from '../../test/fakes/factories';
-import {getFullRange, panRange, sliceTimeline, zoomRange} from './timeRange';
+import {
+  getFullRange,
+  hasDiverged,
+  panRange,
+  sliceTimeline,
+  zoomRange,
+} from './timeRange';
 
 const FULL_RANGE = {startMs: 0, spanMs: 100_000};
 
@@ -27,6 +33,18 @@ it.each([
   const range = {startMs: 40_000, spanMs: 20_000};
   expect(panRange(range, ratio, FULL_RANGE)).toEqual({...range, startMs});
 });
+
+it.each([
+  [40_000, 60_000, false],
+  [0, 40_000, true],
+  [-60_000, 100_000, true],
+  [60_000, 100_000, true],
+])(
+  'reports divergence at startMs %d, spanMs %d as %s',
+  (startMs, spanMs, expected) => {
+    expect(hasDiverged({startMs, spanMs}, FULL_RANGE)).toBe(expected);
+  },
+);
 
 it('gives a single reply a range of one interval', () => {
   expect(getFullRange(buildReplies([20]), 1000).spanMs).toBe(1000);

@@ -32,6 +32,7 @@ export function panRange(
   ratio: number,
   fullRange: TimeRange,
 ): TimeRange {
+  'worklet';
   const startMs = clamp(
     range.startMs + ratio * range.spanMs,
     fullRange.startMs,
@@ -47,6 +48,7 @@ export function zoomRange(
   fullRange: TimeRange,
   intervalMs: number,
 ): TimeRange {
+  'worklet';
   const spanMs = clamp(
     range.spanMs / scale,
     MIN_INTERVAL_COUNT * intervalMs,
@@ -54,6 +56,28 @@ export function zoomRange(
   );
   const startMs = range.startMs + focalRatio * (range.spanMs - spanMs);
   return panRange({startMs, spanMs}, 0, fullRange);
+}
+
+/** `zoom` within `fullRange`, or `fullRange` itself when `zoom` is null. */
+export function resolveRange(
+  zoom: TimeRange | null,
+  fullRange: TimeRange,
+): TimeRange {
+  'worklet';
+  return zoom ? panRange(zoom, 0, fullRange) : fullRange;
+}
+
+/** Adds one span on each side, which a gesture reveals before the next drawing. */
+export function addOverscan({startMs, spanMs}: TimeRange): TimeRange {
+  return {startMs: startMs - spanMs, spanMs: 3 * spanMs};
+}
+
+/** Whether `range` stretches `drawnRange` twofold or uses half of its overscan. */
+export function hasDiverged(range: TimeRange, drawnRange: TimeRange): boolean {
+  'worklet';
+  const startRatio = (range.startMs - drawnRange.startMs) / drawnRange.spanMs;
+  const spanRatio = range.spanMs / drawnRange.spanMs;
+  return spanRatio < 0.5 || startRatio < -0.5 || startRatio + spanRatio > 1.5;
 }
 
 const timeBisector = bisector(getEntryTimeMs);

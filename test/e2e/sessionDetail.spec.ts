@@ -31,6 +31,18 @@ test('zooms around the fingers', async ({page}) => {
   expect(focalRatio).toBeCloseTo(0.7, 1);
 });
 
+test('leaves the drawing unstretched after a pinch', async ({page}) => {
+  const {chart, point} = await openChart(page);
+  const before = await chart.locator('svg').boundingBox();
+  await pinch(page, point, 40, 220);
+  await expect
+    .poll(async () => {
+      const {x, width} = await chart.locator('svg').boundingBox();
+      return Math.abs(x - before.x) + Math.abs(width - before.width);
+    })
+    .toBeLessThan(0.5);
+});
+
 test('pans with the finger while zoomed', async ({page}) => {
   const {chart, box, point} = await openChart(page);
   await pinch(page, point, 40, 200);

@@ -1,4 +1,4 @@
-import {memo, type Dispatch} from 'react';
+import type {JSX} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
@@ -10,7 +10,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {ChartAction} from './useChartView';
+import type {ChartView} from './useChartView';
 
 /** The movement that tells a horizontal drag from page scrolling and a tap. */
 const SLOP = 8;
@@ -18,31 +18,27 @@ const DOUBLE_TAP_DELAY_MS = 250;
 
 interface Props {
   width: number;
-  isZoomed: boolean;
-  dispatch: Dispatch<ChartAction>;
+  view: ChartView;
   onTap: (position: {x: number; y: number}) => void;
   onDoubleTap: () => void;
 }
 
-/**
- * A touch layer over the plot. It is separate from the plot, which renders on
- * every frame of a gesture, so that the handlers are not configured again.
- */
-export const ChartGestures = memo(function ChartGestures({
+/** A touch layer that fills its parent, which is `width` wide. */
+export function ChartGestures({
   width,
-  isZoomed,
-  dispatch,
+  view: {isZoomed, updateGesture, finishGesture},
   onTap,
   onDoubleTap,
-}: Props) {
+}: Props): JSX.Element {
   const pinch = usePinchGesture({
     onUpdate: ({scaleChange, focalX}) => {
-      scheduleOnRN(dispatch, {
+      updateGesture({
         type: 'zoom',
         scale: scaleChange,
         focalRatio: focalX / width,
       });
     },
+    onDeactivate: finishGesture,
   });
   // Unzoomed, a horizontal drag is left to the back gesture.
   const pan = usePanGesture({
@@ -51,8 +47,9 @@ export const ChartGestures = memo(function ChartGestures({
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
     onUpdate: ({changeX}) => {
-      scheduleOnRN(dispatch, {type: 'pan', ratio: -changeX / width});
+      updateGesture({type: 'pan', ratio: -changeX / width});
     },
+    onDeactivate: finishGesture,
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
@@ -77,4 +74,4 @@ export const ChartGestures = memo(function ChartGestures({
       <View collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
-});
+}

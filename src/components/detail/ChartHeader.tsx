@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import type {JSX} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Reply} from '../../domain/reply';
 import {useLayoutClass} from '../../hooks/useLayoutClass';
@@ -21,13 +21,13 @@ interface Props {
   onReset: () => void;
 }
 
-export const ChartHeader = memo(function ChartHeader({
+export function ChartHeader({
   subtitle,
   selectedReply,
   isZoomable,
   isZoomed,
   onReset,
-}: Props) {
+}: Props): JSX.Element {
   const minHeight = HEIGHT * useLayoutClass().denseFontScale;
   return (
     <View style={[styles.row, {minHeight}]}>
@@ -72,7 +72,7 @@ export const ChartHeader = memo(function ChartHeader({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: METRICS.cardGap},

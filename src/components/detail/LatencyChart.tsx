@@ -1,11 +1,4 @@
-import {
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {View, type AccessibilityActionEvent} from 'react-native';
 import {downsampleTimeline, getBucketMs} from '../../domain/downsample';
 import type {Reply} from '../../domain/reply';
@@ -14,8 +7,8 @@ import {useLayoutClass} from '../../hooks/useLayoutClass';
 import type {SessionReplies} from '../../hooks/useSessionRecord';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {formatTime} from '../../utils/format';
-import {LatencyPlot} from '../charts/LatencyPlot';
-import {PLOT_INSET, type PlotPoint} from '../charts/plotGeometry';
+import {LatencyPlot, MARKER_RADIUS} from '../charts/LatencyPlot';
+import {PLOT_INSET} from '../charts/plotGeometry';
 import {RttAxis, useAxisWidth} from '../charts/RttAxis';
 import {usePlotSize} from '../charts/usePlotSize';
 import {Card} from '../ui/Card';
@@ -24,10 +17,11 @@ import {ChartGestures} from './ChartGestures';
 import {ChartHeader} from './ChartHeader';
 import {computeChartLayout, findNearestReply} from './chartLayout';
 import {useChartView, type ChartAction} from './useChartView';
+import {ZoomLayer} from './ZoomLayer';
 
 const HEIGHT = 132;
 
-/** Bounds the cost of a frame. A bucket is one to two strokes wide on a phone. */
+/** Bounds the cost of a drawing. A bucket is one to two strokes wide on a phone. */
 const MAX_BUCKET_COUNT = 200;
 const MIN_LOSS_WIDTH = 2;
 
@@ -41,21 +35,13 @@ const ACTION_LIST = Object.entries(SCREEN_READER_ACTIONS).map(
   ([name, [label]]) => ({name, label}),
 );
 
-const TimeLabel = memo(function TimeLabel({text}: {text: string}) {
-  return (
-    <Typography size="caption" color="textSecondary" isMono>
-      {text}
-    </Typography>
-  );
-});
-
 interface Props {
   content: SessionReplies;
   intervalMs: number;
   subtitle: string | null;
 }
 
-/** RTT over time. Each frame of a gesture draws a downsampled timeline anew. */
+/** RTT over time, with zoom, pan and a readout of the tapped reply. */
 export const LatencyChart = memo(function LatencyChart({
   content: {timeline, replies},
   intervalMs,
@@ -67,7 +53,8 @@ export const LatencyChart = memo(function LatencyChart({
   const [size, handleLayout] = usePlotSize();
   const [selectedReply, setSelectedReply] = useState<Reply | null>(null);
   const fullRange = getFullRange(replies, intervalMs);
-  const {range, isZoomed, dispatch} = useChartView(fullRange, intervalMs);
+  const view = useChartView(fullRange, intervalMs);
+  const {drawnRange: range, applyAction} = view;
 
   const bucketMs = getBucketMs(range.spanMs, MAX_BUCKET_COUNT);
   const entries = useMemo(
@@ -77,22 +64,15 @@ export const LatencyChart = memo(function LatencyChart({
   const layout = size && computeChartLayout(entries, range, size);
   const marker = selectedReply ? layout?.placeReply(selectedReply) : undefined;
 
-  const drawnPoints = useRef<PlotPoint[]>([]);
-  useLayoutEffect(() => {
-    drawnPoints.current = layout?.points ?? [];
-  });
-  const selectReply = useCallback((position: {x: number; y: number}) => {
-    setSelectedReply(findNearestReply(drawnPoints.current, position));
-  }, []);
-  const reset = useCallback(() => {
+  function reset() {
     setSelectedReply(null);
-    dispatch({type: 'reset'});
-  }, [dispatch]);
+    applyAction({type: 'reset'});
+  }
 
   function handleAction({nativeEvent}: AccessibilityActionEvent) {
     const [, action] = SCREEN_READER_ACTIONS[nativeEvent.actionName] ?? [];
     if (action) {
-      dispatch(action);
+      applyAction(action);
     }
   }
 
@@ -105,7 +85,7 @@ export const LatencyChart = memo(function LatencyChart({
         subtitle={subtitle}
         selectedReply={selectedReply}
         isZoomable={isZoomable(fullRange, intervalMs)}
-        isZoomed={isZoomed}
+        isZoomed={view.isZoomed}
         onReset={reset}
       />
       <View>
@@ -118,36 +98,50 @@ export const LatencyChart = memo(function LatencyChart({
           aria-valuetext={`${times[0] ?? ''} to ${times.at(-1) ?? ''}`}
           accessibilityActions={ACTION_LIST}
           onAccessibilityAction={handleAction}
-          onLayout={handleLayout}
-          style={[styles.plot, {marginLeft}]}>
-          {marker && <View style={[styles.cursor, {left: marker.x - 0.5}]} />}
-          {layout && (
-            <>
-              <LatencyPlot
-                {...size}
-                points={layout.points}
-                axisMaxMs={layout.axisMaxMs}
-                lossWidth={Math.max(
-                  Math.max(intervalMs, bucketMs) * layout.pixelsPerMs,
-                  MIN_LOSS_WIDTH,
-                )}
-                strokeWidth={bucketMs > intervalMs ? 1.5 : 2}
-                marker={marker}
-              />
-              <ChartGestures
-                width={size.width}
-                isZoomed={isZoomed}
-                dispatch={dispatch}
-                onTap={selectReply}
-                onDoubleTap={reset}
-              />
-            </>
-          )}
+          style={[styles.viewport, {marginLeft}]}>
+          <View onLayout={handleLayout} style={styles.plot}>
+            {layout && (
+              <>
+                <ZoomLayer view={view} fullRange={fullRange} width={size.width}>
+                  <View style={[styles.canvas, {left: -size.width}]}>
+                    {marker && (
+                      <View style={[styles.cursor, {left: marker.x - 0.5}]} />
+                    )}
+                    <LatencyPlot
+                      width={3 * size.width}
+                      height={size.height}
+                      points={layout.points}
+                      axisMaxMs={layout.axisMaxMs}
+                      lossWidth={Math.max(
+                        (size.width * Math.max(intervalMs, bucketMs)) /
+                          range.spanMs,
+                        MIN_LOSS_WIDTH,
+                      )}
+                      strokeWidth={bucketMs > intervalMs ? 1.5 : 2}
+                      marker={marker}
+                    />
+                  </View>
+                </ZoomLayer>
+                <ChartGestures
+                  width={size.width}
+                  view={view}
+                  onTap={({x, y}) =>
+                    setSelectedReply(
+                      findNearestReply(layout.points, {x: x + size.width, y}),
+                    )
+                  }
+                  onDoubleTap={reset}
+                />
+              </>
+            )}
+          </View>
         </View>
       </View>
       <View aria-hidden style={[styles.times, {marginLeft}]}>
         {times.map((text, index) => (
-          <TimeLabel key={index} text={text} />
+          <Typography key={index} size="caption" color="textSecondary" isMono>
+            {text}
+          </Typography>
         ))}
       </View>
     </Card>
@@ -156,7 +150,9 @@ export const LatencyChart = memo(function LatencyChart({
 
 const useStyles = createThemedStyles(colors => ({
   card: {gap: 2, paddingTop: 2, paddingBottom: 12},
-  plot: {height: HEIGHT, overflow: 'hidden'},
+  viewport: {paddingHorizontal: MARKER_RADIUS, overflow: 'hidden'},
+  plot: {height: HEIGHT},
+  canvas: {position: 'absolute', top: 0},
   cursor: {
     position: 'absolute',
     top: PLOT_INSET,

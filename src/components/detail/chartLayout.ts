@@ -3,8 +3,11 @@ import {scaleLinear} from 'd3-scale';
 import {getAxisMaxMs, getEntryTimeMs} from '../../domain/plot';
 import type {Reply, TimelineEntry} from '../../domain/reply';
 import {isReply} from '../../domain/streamRows';
-import {sliceTimeline, type TimeRange} from '../../domain/timeRange';
-import {MARKER_RADIUS} from '../charts/LatencyPlot';
+import {
+  addOverscan,
+  sliceTimeline,
+  type TimeRange,
+} from '../../domain/timeRange';
 import {
   createRttScale,
   placeEntries,
@@ -17,29 +20,31 @@ const VERTICAL_WEIGHT = 0.2;
 
 export interface ChartLayout {
   axisMaxMs: number;
+  /** On a canvas three times `width`, whose middle third shows `range`. */
   points: PlotPoint[];
-  pixelsPerMs: number;
   placeReply: (reply: Reply) => PlotPoint | undefined;
 }
 
-/** Places the part of `timeline` that is in `range`. The axis fits that part. */
+/** Places `timeline` around `range`. The axis fits the part that is in `range`. */
 export function computeChartLayout(
   timeline: readonly TimelineEntry[],
   range: TimeRange,
   {width, height}: PlotSize,
 ): ChartLayout {
-  const entries = sliceTimeline(timeline, range);
-  const axisMaxMs = getAxisMaxMs(entries);
+  const axisMaxMs = getAxisMaxMs(sliceTimeline(timeline, range));
   const timeScale = scaleLinear(
     [range.startMs, range.startMs + range.spanMs],
-    [MARKER_RADIUS, width - MARKER_RADIUS],
+    [width, 2 * width],
   );
   const getX = (entry: TimelineEntry) => timeScale(getEntryTimeMs(entry));
   const getY = createRttScale(axisMaxMs, height);
   return {
     axisMaxMs,
-    points: placeEntries(entries, getX, getY),
-    pixelsPerMs: (width - 2 * MARKER_RADIUS) / range.spanMs,
+    points: placeEntries(
+      sliceTimeline(timeline, addOverscan(range)),
+      getX,
+      getY,
+    ),
     placeReply: reply => placeEntries([reply], getX, getY)[0],
   };
 }

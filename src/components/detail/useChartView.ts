@@ -1,5 +1,13 @@
-import {useReducer, type Dispatch} from 'react';
-import {panRange, zoomRange, type TimeRange} from '../../domain/timeRange';
+import {useState} from 'react';
+import {useSharedValue, type SharedValue} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {
+  hasDiverged,
+  panRange,
+  resolveRange,
+  zoomRange,
+  type TimeRange,
+} from '../../domain/timeRange';
 
 /** Ratios are fractions of the visible time span. */
 export type ChartAction =
@@ -7,11 +15,17 @@ export type ChartAction =
   | {type: 'pan'; ratio: number}
   | {type: 'reset'};
 
-interface ChartView {
-  range: TimeRange;
+export interface ChartView {
+  /** The range to draw. During a gesture it follows `zoom` in coarse steps. */
+  drawnRange: TimeRange;
   isZoomed: boolean;
-  /** The same function in every render. */
-  dispatch: Dispatch<ChartAction>;
+  /** The range on screen, or null for the full range. */
+  zoom: SharedValue<TimeRange | null>;
+  /** A worklet for one frame of a gesture. */
+  updateGesture: (action: ChartAction) => void;
+  /** A worklet that requests an exact drawing of the range on screen. */
+  finishGesture: () => void;
+  applyAction: (action: ChartAction) => void;
 }
 
 /** The visible part of `fullRange`, which moves while the session is active. */
@@ -19,23 +33,49 @@ export function useChartView(
   fullRange: TimeRange,
   intervalMs: number,
 ): ChartView {
-  function reduce(zoomed: TimeRange | null, action: ChartAction) {
-    switch (action.type) {
-      case 'zoom': {
-        const range = zoomed ?? fullRange;
-        const newRange = zoomRange(range, action, fullRange, intervalMs);
-        return newRange.spanMs < fullRange.spanMs ? newRange : null;
-      }
-      case 'pan':
-        return zoomed && panRange(zoomed, action.ratio, fullRange);
-      case 'reset':
-        return null;
+  const zoom = useSharedValue<TimeRange | null>(null);
+  const [drawnZoom, setDrawnZoom] = useState<TimeRange | null>(null);
+  const drawnRange = resolveRange(drawnZoom, fullRange);
+
+  const reduceZoom = (previous: TimeRange | null, action: ChartAction) => {
+    'worklet';
+    if (action.type === 'reset') {
+      return null;
     }
+    const range = resolveRange(previous, fullRange);
+    const next =
+      action.type === 'zoom'
+        ? zoomRange(range, action, fullRange, intervalMs)
+        : panRange(range, action.ratio, fullRange);
+    return next.spanMs < fullRange.spanMs ? next : null;
+  };
+
+  const updateGesture = (action: ChartAction) => {
+    'worklet';
+    const next = reduceZoom(zoom.get(), action);
+    zoom.set(next);
+    if (hasDiverged(next ?? fullRange, drawnRange)) {
+      scheduleOnRN(setDrawnZoom, next);
+    }
+  };
+
+  const finishGesture = () => {
+    'worklet';
+    scheduleOnRN(setDrawnZoom, zoom.get());
+  };
+
+  function applyAction(action: ChartAction) {
+    const next = reduceZoom(drawnZoom, action);
+    zoom.set(next);
+    setDrawnZoom(next);
   }
-  const [zoomedRange, dispatch] = useReducer(reduce, null);
+
   return {
-    range: zoomedRange ? panRange(zoomedRange, 0, fullRange) : fullRange,
-    isZoomed: zoomedRange !== null,
-    dispatch,
+    drawnRange,
+    isZoomed: drawnZoom !== null,
+    zoom,
+    updateGesture,
+    finishGesture,
+    applyAction,
   };
 }
