@@ -159,6 +159,7 @@ TEST_P(SocketTransports, SendsWhileAnEarlierIcmpErrorIsUnread) {
 }
 
 TEST_P(SocketTransports, ExcludesTheEngineThreadsDelayFromTheRtt) {
+  ASSERT_TRUE(waitUntil(isKernelTimestampingActive));
   const Nanoseconds startTime = getMonotonicTime();
   const auto probe = sendProbe(1);
   const IcmpPacket reply = createReply(responder_->receiveRequest());

@@ -28,8 +28,7 @@ run_engine_tests() {
 
 run_module_tests() {
   # JavaScriptCore is not instrumented, so the sanitizers cannot see its locks or its heap.
-  # Its allocator and its concurrent collector suspend threads with a signal, which deadlocks
-  # under ThreadSanitizer, so both are off.
+  # Its concurrent collector suspends threads with a signal, which deadlocks under TSan.
   Malloc=1 JSC_useConcurrentGC=0 JSC_useJIT=0 \
     LSAN_OPTIONS=suppressions=$PWD/test/network/jsi/leak-suppressions.txt:print_suppressions=0 \
     TSAN_OPTIONS=ignore_noninstrumented_modules=1 \

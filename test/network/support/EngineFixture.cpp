@@ -2,8 +2,10 @@
 
 #include <sys/wait.h>
 
+#include <array>
 #include <filesystem>
 
+#include "icmp/SocketOptions.h"
 #include "support/NetworkNamespace.h"
 
 namespace pingtone::test {
@@ -76,6 +78,24 @@ size_t countThreads() {
 bool hasChildProcess() {
   siginfo_t information{};
   return waitid(P_ALL, 0, &information, WEXITED | WNOHANG | WNOWAIT) == 0;
+}
+
+bool isKernelTimestampingActive() {
+  const FileDescriptor udpSocket(requireSuccess(socket(AF_INET, SOCK_DGRAM, 0), "socket"));
+  setSocketOption(udpSocket.get(), SOL_SOCKET, SO_TIMESTAMPNS, 1);
+  SocketAddress address = parseAddress("127.0.0.1").toSocketAddress(9);
+  requireSuccess(bind(udpSocket.get(), address.get(), address.length), "bind");
+  requireSuccess(sendto(udpSocket.get(), "", 0, 0, address.get(), address.length), "sendto");
+  const Nanoseconds timeBeforeRead = getWallTime();
+
+  alignas(cmsghdr) std::array<uint8_t, 256> control{};
+  msghdr header{};
+  header.msg_control = control.data();
+  header.msg_controllen = control.size();
+  requireSuccess(recvmsg(udpSocket.get(), &header, 0), "recvmsg");
+  // Until then, a packet gets the time at which it is read.
+  const auto kernelWallTime = platform::parseControlData(header).kernelWallTime;
+  return kernelWallTime && *kernelWallTime < timeBeforeRead;
 }
 
 }  // namespace pingtone::test

@@ -43,5 +43,7 @@ class EngineFixture : public testing::Test {
 size_t countDescriptors();
 size_t countThreads();
 bool hasChildProcess();
+/** Linux starts to timestamp arrivals shortly after the first socket has asked for it. */
+bool isKernelTimestampingActive();
 
 }  // namespace pingtone::test
