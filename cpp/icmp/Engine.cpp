@@ -143,7 +143,9 @@ void Engine::startSession(const IpAddress& address, const std::function<void(boo
 }
 
 void Engine::deriveDestination(Task onDerived) {
-  if (!options_.derivesNat64Address || sessionAddress_.getVersion() != IpVersion::v4) {
+  // A LAN address must stay on Wi-Fi, also when IPv6-only cellular is the default network.
+  if (!options_.derivesNat64Address || sessionAddress_.getVersion() != IpVersion::v4 ||
+      sessionAddress_.isPrivateIpv4()) {
     onDerived();
     return;
   }

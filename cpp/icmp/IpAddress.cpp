@@ -77,6 +77,14 @@ std::span<const uint8_t> IpAddress::getBytes() const {
   return {bytes_.data(), version_ == IpVersion::v4 ? kIpv4Bytes : bytes_.size()};
 }
 
+bool IpAddress::isPrivateIpv4() const {
+  const uint8_t first = bytes_[0];
+  const uint8_t second = bytes_[1];
+  return version_ == IpVersion::v4 &&
+         (first == 10 || (first == 172 && second >= 16 && second <= 31) ||
+          (first == 192 && second == 168));
+}
+
 std::string IpAddress::toString() const {
   std::array<char, INET6_ADDRSTRLEN> buffer{};
   inet_ntop(getFamily(), bytes_.data(), buffer.data(), static_cast<socklen_t>(buffer.size()));

@@ -30,6 +30,8 @@ class IpAddress {
   [[nodiscard]] IpVersion getVersion() const { return version_; }
   [[nodiscard]] int getFamily() const { return version_ == IpVersion::v4 ? AF_INET : AF_INET6; }
   [[nodiscard]] std::span<const uint8_t> getBytes() const;
+  /** Whether this is an IPv4 address of RFC 1918. */
+  [[nodiscard]] bool isPrivateIpv4() const;
   [[nodiscard]] std::string toString() const;
   [[nodiscard]] SocketAddress toSocketAddress(uint16_t port = 0) const;
 

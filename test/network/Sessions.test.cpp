@@ -144,6 +144,12 @@ TEST_F(SlowResolver, DestroysTheEngineWhileALookupBlocks) {
   EXPECT_TRUE(waitUntil([&] { return countThreads() < threadCount; }));
 }
 
+TEST_F(SlowResolver, DerivesNoNat64AddressForAPrivateOne) {
+  // A derivation would block until the lookups are released. No probe is sent.
+  EXPECT_TRUE(openSession("192.168.1.1"));
+  releaseLookups();
+}
+
 TEST_F(SlowResolver, IgnoresTheNat64AddressOfAClosedSession) {
   const AsyncResult<bool> isPermitted;
   engine_->openSession(kHostIpv4, isPermitted.getCallback());
