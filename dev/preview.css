@@ -30,3 +30,21 @@ body,
   display: flex;
   -webkit-font-smoothing: antialiased;
 }
+
+/* react-native-web draws a teal switch thumb, and outlines a whole modal. */
+div[style*='background-color: rgb(0, 150, 136)'] {
+  background: #ffffff !important;
+}
+
+[aria-modal='true'] :focus-visible:not([role]) {
+  outline: none;
+}
+
+/*
+ * A phone keeps the layout of a covered screen. With `display: none`, FlashList
+ * would measure its rows as 0 high, and mount all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -19,6 +19,9 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const SCREEN_OPTIONS = {headerShown: false};
 
+// From iOS 26 a swipe anywhere goes back, which would compete with the chart.
+const DETAIL_OPTIONS = {fullScreenGestureEnabled: false};
+
 function renderTabBar(props: BottomTabBarProps): JSX.Element {
   return <TabBar {...props} />;
 }
@@ -50,7 +53,11 @@ export function AppNavigation(): JSX.Element {
           statusBarStyle: isDark ? 'light' : 'dark',
         }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+        <Stack.Screen
+          name="SessionDetail"
+          component={SessionDetailScreen}
+          options={DETAIL_OPTIONS}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

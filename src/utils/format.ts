@@ -48,9 +48,9 @@ export function formatLossPct(lossPct: number): string {
   return (lossPct < 100 ? Math.min(lossPct, 99.9) : 100).toFixed(1);
 }
 
-/** "3,600" */
+/** "3,600". The first `toLocaleString` call would take a whole frame. */
 export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** "1 reply" or "3,600 replies". */

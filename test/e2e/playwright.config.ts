@@ -4,7 +4,7 @@ import {findChromium} from '../../dev/browser';
 const BASE_URL = 'http://127.0.0.1:5173';
 
 export default defineConfig({
-  outputDir: `../../build/e2e/${process.ppid}`,
+  outputDir: '../../build/e2e',
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 30_000},

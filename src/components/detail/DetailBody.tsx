@@ -14,9 +14,9 @@ import {OfflineBanner} from '../session/OfflineBanner';
 import {ReplyStream} from '../stream/ReplyStream';
 import {Banner} from '../ui/Banner';
 import {Button} from '../ui/Button';
-import {Card} from '../ui/Card';
 import {EmptyState} from '../ui/EmptyState';
-import {ScrollPage} from '../ui/ScrollPage';
+import {LoadingPage} from '../ui/LoadingPage';
+import {PlaceholderPage} from '../ui/PlaceholderPage';
 import {DetailStats} from './DetailStats';
 import {LatencyChart} from './LatencyChart';
 import {describeRetention} from './sessionText';
@@ -25,7 +25,7 @@ import {SummaryCard} from './SummaryCard';
 type Props = SessionRecord & {session: Session};
 
 /** Says why there is no chart and no table. */
-function MissingReplies({session, content, retry}: Props): JSX.Element {
+function MissingReplies({session, retry}: Props): JSX.Element {
   if (getCompletedCount(session.stats) === 0) {
     if (session.errorCode !== null) {
       const {glyph, title, message} = FAILURES[session.errorCode];
@@ -43,9 +43,7 @@ function MissingReplies({session, content, retry}: Props): JSX.Element {
       />
     );
   }
-  return content === 'loading' ? (
-    <EmptyState title="Loading replies" />
-  ) : (
+  return (
     <EmptyState
       glyph={HardDrive}
       title="Couldn't read the replies"
@@ -57,8 +55,11 @@ function MissingReplies({session, content, retry}: Props): JSX.Element {
 
 export function DetailBody(props: Props): JSX.Element {
   const {session, content} = props;
+  if (content === 'loading') {
+    return <LoadingPage title="Loading replies" />;
+  }
   const completedCount = getCompletedCount(session.stats);
-  const loaded = typeof content === 'string' ? null : content;
+  const loaded = content === 'failed' ? null : content;
   const failure = session.errorCode && FAILURES[session.errorCode];
   const overview = (
     <>
@@ -73,12 +74,9 @@ export function DetailBody(props: Props): JSX.Element {
 
   if (!loaded?.replies.length) {
     return (
-      <ScrollPage>
-        {overview}
-        <Card isFlush style={styles.placeholder}>
-          <MissingReplies {...props} />
-        </Card>
-      </ScrollPage>
+      <PlaceholderPage header={overview}>
+        <MissingReplies {...props} />
+      </PlaceholderPage>
     );
   }
   return (
@@ -107,5 +105,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: METRICS.pageMargin,
     paddingVertical: METRICS.cardGap,
   },
-  placeholder: {flexGrow: 1},
 });

@@ -4,6 +4,7 @@ import type {HostForm} from '../../hooks/useHostForm';
 import {useLayoutClass} from '../../hooks/useLayoutClass';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {METRICS} from '../../styles/theme';
+import {FieldFrame} from '../ui/FieldFrame';
 import {TextField} from '../ui/TextField';
 import {HostLabel} from './HostLabel';
 
@@ -25,12 +26,7 @@ export function HostField({
   const {widthClass} = useLayoutClass();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View
-      style={[
-        styles.frame,
-        isFocused && styles.focusedFrame,
-        hasError && styles.errorFrame,
-      ]}>
+    <FieldFrame isFocused={isFocused} hasError={hasError} style={styles.frame}>
       <View style={styles.content}>
         <TextField
           testID="host-input"
@@ -61,24 +57,15 @@ export function HostField({
           </View>
         )}
       </View>
-      {trailing}
-    </View>
+      {trailing ?? <View style={styles.endPadding} />}
+    </FieldFrame>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {
-    flex: 1,
-    height: METRICS.controlHeight,
-    flexDirection: 'row',
-    borderWidth: 1,
-    borderColor: colors.controlBackground,
-    borderRadius: METRICS.radius,
-    backgroundColor: colors.controlBackground,
-  },
-  focusedFrame: {borderColor: colors.textSecondary},
-  errorFrame: {borderColor: colors.criticalText},
+  frame: {flex: 1, height: METRICS.controlHeight},
   content: {flex: 1, marginLeft: METRICS.cardPadding - 1},
+  endPadding: {width: METRICS.cardPadding},
   input: {flex: 1},
   // An input cuts long text mid-character, so a label covers it between edits.
   cover: {

@@ -18,7 +18,7 @@ const styles = css.create({
   cover: {
     opacity: 0,
     pointerEvents: 'none',
-    animationName: {from: {opacity: 0.8}, to: {opacity: 0}},
+    animationName: css.keyframes({from: {opacity: 0.8}, to: {opacity: 0}}),
     animationDuration: MOTION_DURATION_MS,
   },
 });

@@ -3,7 +3,14 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import {useCallback, useRef, useState, type JSX, type ReactNode} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+  type JSX,
+  type ReactNode,
+} from 'react';
 import {
   View,
   type NativeScrollEvent,
@@ -30,6 +37,12 @@ import {useColumnLayout} from './useColumnLayout';
 /** How far the first row may scroll out of view while the list still follows. */
 const FOLLOW_TOLERANCE = 8;
 
+/** Each reply moves every mounted row, so few are mounted out of view. */
+const FOLLOWING_DRAW_DISTANCE = 36;
+
+/** FlashList's first pass ignores the header, and would mount a screen of rows. */
+const FIRST_ROW_COUNT = 4;
+
 // `useStreamRows` holds the rows still, so the list must not move the offset.
 const NO_OFFSET_CORRECTION = {disabled: true};
 
@@ -55,6 +68,8 @@ export function ReplyStream({
     source,
     filter,
   );
+
+  const isFirstRender = useDeferredValue(false, true);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
     const firstRowOffset = listRef.current?.getFirstItemOffset() ?? 0;
@@ -104,10 +119,11 @@ export function ReplyStream({
       <FlashList
         ref={listRef}
         testID="reply-list"
-        data={rows}
+        data={header && isFirstRender ? rows.slice(0, FIRST_ROW_COUNT) : rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
         onScroll={handleScroll}
+        drawDistance={isHeld ? undefined : FOLLOWING_DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_OFFSET_CORRECTION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

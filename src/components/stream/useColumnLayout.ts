@@ -22,7 +22,7 @@ export interface ColumnLayout {
 export function useColumnLayout(): ColumnLayout {
   const {denseFontScale, widthClass} = useLayoutClass();
   return useMemo(() => {
-    const gap = widthClass === 'regular' ? 10 : 6;
+    const gap = widthClass === 'regular' ? 10 : 8;
     const getWidth = (digitCount: number) =>
       Math.ceil(digitCount * DIGIT_WIDTH * denseFontScale) + gap;
     return {

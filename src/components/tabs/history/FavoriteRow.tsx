@@ -6,7 +6,7 @@ import type {FavoriteHost} from '../../../domain/favorite';
 import {Icon} from '../../ui/Icon';
 import {IconButton} from '../../ui/IconButton';
 import {Typography} from '../../ui/Typography';
-import {RowBadge} from './RowBadge';
+import {RowBadge} from '../../ui/RowBadge';
 import {ROW_STYLE} from './rowStyle';
 import {SwipeRow} from './SwipeRow';
 

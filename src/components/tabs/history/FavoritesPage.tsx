@@ -11,7 +11,8 @@ import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
 import {FormPage} from '../../ui/FormPage';
 import {Typography} from '../../ui/Typography';
-import {EmptyPage} from './EmptyPage';
+import {EmptyState} from '../../ui/EmptyState';
+import {PlaceholderPage} from '../../ui/PlaceholderPage';
 import {FavoriteRow} from './FavoriteRow';
 import {LabelEditor} from './LabelEditor';
 import {useOpenRow} from './useOpenRow';
@@ -51,13 +52,14 @@ export function FavoritesPage({
 
   if (favorites.length === 0) {
     return (
-      <EmptyPage
-        banners={<StorageBanner />}
-        glyph={Star}
-        title="No saved hosts"
-        message="Tap the star beside a host on the Ping tab to keep it here.">
-        <Button label="Go to Ping" onPress={onShowPing} />
-      </EmptyPage>
+      <PlaceholderPage header={<StorageBanner />}>
+        <EmptyState
+          glyph={Star}
+          title="No saved hosts"
+          message="Tap the star beside a host on the Ping tab to keep it here.">
+          <Button label="Go to Ping" onPress={onShowPing} />
+        </EmptyState>
+      </PlaceholderPage>
     );
   }
   return (

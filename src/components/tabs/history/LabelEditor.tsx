@@ -12,7 +12,7 @@ import {Icon} from '../../ui/Icon';
 import {IconButton} from '../../ui/IconButton';
 import {TextField} from '../../ui/TextField';
 import {Typography} from '../../ui/Typography';
-import {RowBadge} from './RowBadge';
+import {RowBadge} from '../../ui/RowBadge';
 import {ROW_STYLE} from './rowStyle';
 
 interface Props {

@@ -13,7 +13,7 @@ import {LiveDot} from '../../session/LiveDot';
 import {Icon} from '../../ui/Icon';
 import {Measurement} from '../../ui/Measurement';
 import {Typography} from '../../ui/Typography';
-import {RowBadge} from './RowBadge';
+import {RowBadge} from '../../ui/RowBadge';
 import {formatLoss, formatStatus} from './sessionText';
 
 /** Fits "12.5% loss" at the normal text size. */

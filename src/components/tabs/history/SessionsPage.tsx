@@ -7,7 +7,9 @@ import {formatQuantity} from '../../../utils/format';
 import {StorageBanner} from '../../session/StorageBanner';
 import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
-import {EmptyPage} from './EmptyPage';
+import {EmptyState} from '../../ui/EmptyState';
+import {PlaceholderPage} from '../../ui/PlaceholderPage';
+import {LoadingPage} from '../../ui/LoadingPage';
 import {SessionList} from './SessionList';
 import {useHistory} from './useHistory';
 
@@ -57,7 +59,7 @@ export function SessionsPage({onSelect, onShowPing}: Props): JSX.Element {
   }, [historyStore]);
 
   if (status === 'idle' || status === 'loading') {
-    return <EmptyPage title="Loading sessions…" />;
+    return <LoadingPage title="Loading sessions" />;
   }
   if (sessions.length > 0) {
     return (
@@ -70,24 +72,27 @@ export function SessionsPage({onSelect, onShowPing}: Props): JSX.Element {
   }
   if (status === 'failed') {
     return (
-      <EmptyPage
-        glyph={HardDrive}
-        title={READ_FAILURE_TITLE}
-        message="Your sessions are still on your phone. If trying again doesn't help, restart Pingtone.">
-        <Button
-          label="Try again"
-          onPress={storageStatusStore.getState().retry}
-        />
-      </EmptyPage>
+      <PlaceholderPage>
+        <EmptyState
+          glyph={HardDrive}
+          title={READ_FAILURE_TITLE}
+          message="Your sessions are still on your phone. If trying again doesn't help, restart Pingtone.">
+          <Button
+            label="Try again"
+            onPress={storageStatusStore.getState().retry}
+          />
+        </EmptyState>
+      </PlaceholderPage>
     );
   }
   return (
-    <EmptyPage
-      banners={<HistoryBanners />}
-      glyph={History}
-      title="No sessions yet"
-      message="Every ping you run is saved here, with its chart and statistics.">
-      <Button label="Ping a host" onPress={onShowPing} />
-    </EmptyPage>
+    <PlaceholderPage header={<HistoryBanners />}>
+      <EmptyState
+        glyph={History}
+        title="No sessions yet"
+        message="Every ping you run is saved here, with its chart and statistics.">
+        <Button label="Ping a host" onPress={onShowPing} />
+      </EmptyState>
+    </PlaceholderPage>
   );
 }

@@ -7,6 +7,7 @@ import {METRICS} from '../../../styles/theme';
 import {Card} from '../../ui/Card';
 import {GroupHeading} from '../../ui/GroupHeading';
 import {Icon, type Glyph} from '../../ui/Icon';
+import {RowBadge} from '../../ui/RowBadge';
 import {Touchable} from '../../ui/Touchable';
 import {Typography} from '../../ui/Typography';
 
@@ -33,9 +34,9 @@ export function HostList({title, options, onSelect}: Props): JSX.Element {
             disabled={!isOnline}
             onPress={() => onSelect(host)}
             style={[styles.row, index > 0 && styles.separated]}>
-            <View style={styles.badge}>
+            <RowBadge>
               <Icon glyph={glyph} size={18} />
-            </View>
+            </RowBadge>
             <View style={styles.text}>
               <Typography isBold isMono={label === null} numberOfLines={1}>
                 {label ?? host}
@@ -67,13 +68,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 10,
   },
   separated: {borderTopWidth: 1, borderTopColor: colors.separator},
-  badge: {
-    width: 38,
-    height: 38,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 10,
-    backgroundColor: colors.controlBackground,
-  },
   text: {flex: 1},
 }));

@@ -34,11 +34,7 @@ export function HostSheet({onStarted}: {onStarted: () => void}): JSX.Element {
     <>
       <View style={styles.form}>
         <View style={styles.controls}>
-          <HostField
-            form={form}
-            hasError={form.isInvalid}
-            trailing={<View style={styles.fieldPadding} />}
-          />
+          <HostField form={form} hasError={form.isInvalid} />
           <Button
             label="Start"
             glyph={widthClass === 'regular' ? Play : undefined}
@@ -75,7 +71,6 @@ export function HostSheet({onStarted}: {onStarted: () => void}): JSX.Element {
 const styles = StyleSheet.create({
   form: {paddingHorizontal: METRICS.pageMargin, paddingBottom: METRICS.cardGap},
   controls: {flexDirection: 'row', gap: METRICS.cardGap},
-  fieldPadding: {width: METRICS.radius},
   startButton: {paddingHorizontal: 16},
   lists: {gap: METRICS.cardGap, paddingHorizontal: METRICS.pageMargin},
 });

@@ -1,7 +1,6 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type {JSX} from 'react';
-import {StyleSheet} from 'react-native';
 import {useAppStores} from '../../../hooks/useAppStores';
 import {useSessionPhase} from '../../../hooks/useSessionPhase';
 import {useIsOnline, useLiveSession} from '../../../hooks/useVisibleStore';
@@ -10,8 +9,8 @@ import {SessionBanners} from '../../session/SessionBanners';
 import {SonarStrip} from '../../session/SonarStrip';
 import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
-import {Card} from '../../ui/Card';
 import {EmptyState} from '../../ui/EmptyState';
+import {PlaceholderPage} from '../../ui/PlaceholderPage';
 import {ScrollPage} from '../../ui/ScrollPage';
 import {ScoreCard} from './ScoreCard';
 import {SignalCard} from './SignalCard';
@@ -44,37 +43,30 @@ interface Props {
 export function MonitorBody({onChooseTarget}: Props): JSX.Element {
   const host = useLiveSession(({session}) => session.host);
   const errorCode = useLiveSession(({session}) => session.errorCode);
-  return (
-    <ScrollPage>
-      <SessionBanners />
-      {host === null && (
-        <Card isFlush style={styles.placeholder}>
+  if (host === null || errorCode !== null) {
+    return (
+      <PlaceholderPage header={<SessionBanners />}>
+        {host !== null && errorCode !== null ? (
+          <FailureState host={host} errorCode={errorCode} />
+        ) : (
           <EmptyState
             glyph={Gauge}
             title="Start a ping to see quality."
             message="Your score appears after five pings.">
             <Button label="Choose a target" onPress={onChooseTarget} />
           </EmptyState>
-        </Card>
-      )}
-      {host !== null && errorCode !== null && (
-        <Card isFlush style={styles.placeholder}>
-          <FailureState host={host} errorCode={errorCode} />
-        </Card>
-      )}
-      {host !== null && errorCode === null && (
-        <>
-          <StoppedBanner host={host} />
-          <ScoreCard />
-          <SubScoreCard />
-          <SignalCard />
-          <SonarStrip />
-        </>
-      )}
+        )}
+      </PlaceholderPage>
+    );
+  }
+  return (
+    <ScrollPage>
+      <SessionBanners />
+      <StoppedBanner host={host} />
+      <ScoreCard />
+      <SubScoreCard />
+      <SignalCard />
+      <SonarStrip />
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: {flexGrow: 1},
-});

@@ -8,8 +8,7 @@ import {SonarStrip} from '../../session/SonarStrip';
 import {buildStatCells} from '../../session/statCells';
 import {StatsGrid} from '../../session/StatsGrid';
 import {ReplyStream} from '../../stream/ReplyStream';
-import {Card} from '../../ui/Card';
-import {ScrollPage} from '../../ui/ScrollPage';
+import {PlaceholderPage} from '../../ui/PlaceholderPage';
 import {StreamPlaceholder} from './StreamPlaceholder';
 
 function LiveStatsGrid(): JSX.Element {
@@ -45,12 +44,9 @@ export function PingBody({isShort}: {isShort: boolean}): JSX.Element {
 
   if (!hasRows) {
     return (
-      <ScrollPage>
-        {isShort ? <SessionBanners /> : summary}
-        <Card isFlush style={styles.placeholder}>
-          <StreamPlaceholder />
-        </Card>
-      </ScrollPage>
+      <PlaceholderPage header={isShort ? <SessionBanners /> : summary}>
+        <StreamPlaceholder />
+      </PlaceholderPage>
     );
   }
   return (
@@ -68,5 +64,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: METRICS.pageMargin,
     paddingVertical: METRICS.cardGap,
   },
-  placeholder: {flexGrow: 1},
 });

@@ -1,11 +1,11 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type {JSX} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {NumericSetting} from '../../../domain/settingsInput';
 import {useLayoutClass} from '../../../hooks/useLayoutClass';
-import {createThemedStyles} from '../../../hooks/useTheme';
 import {METRICS} from '../../../styles/theme';
+import {FieldFrame} from '../../ui/FieldFrame';
 import {IconButton} from '../../ui/IconButton';
 import {TextField} from '../../ui/TextField';
 import {Typography} from '../../ui/Typography';
@@ -35,16 +35,10 @@ export function Stepper({
   isFocused,
   onFocusChange,
 }: Props): JSX.Element {
-  const styles = useStyles();
   const {denseFontScale} = useLayoutClass();
   const unitWidth = unit ? UNIT_WIDTH * denseFontScale : 0;
   return (
-    <View
-      style={[
-        styles.frame,
-        isFocused && styles.focusedFrame,
-        field.error !== null && styles.errorFrame,
-      ]}>
+    <FieldFrame isFocused={isFocused} hasError={field.error !== null}>
       <IconButton
         label={`Decrease ${label.toLowerCase()}`}
         glyph={Minus}
@@ -93,20 +87,11 @@ export function Stepper({
         disabled={!field.canStep(1)}
         onPress={() => field.stepValue(1)}
       />
-    </View>
+    </FieldFrame>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  frame: {
-    flexDirection: 'row',
-    borderWidth: 1,
-    borderColor: colors.controlBackground,
-    borderRadius: METRICS.radius,
-    backgroundColor: colors.controlBackground,
-  },
-  focusedFrame: {borderColor: colors.textSecondary},
-  errorFrame: {borderColor: colors.criticalText},
+const styles = StyleSheet.create({
   value: {flexGrow: 1},
   input: {height: METRICS.touchTarget, textAlign: 'center'},
   // An invisible copy of the text puts the unit right after the centered digits.
@@ -120,4 +105,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   spacer: {flexShrink: 1, opacity: 0},
   unit: {marginTop: 3, textAlign: 'right'},
-}));
+});

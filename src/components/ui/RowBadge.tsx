@@ -1,6 +1,6 @@
 import type {JSX, ReactNode} from 'react';
 import {View} from 'react-native';
-import {createThemedStyles} from '../../../hooks/useTheme';
+import {createThemedStyles} from '../../hooks/useTheme';
 
 interface Props {
   isError?: boolean;
