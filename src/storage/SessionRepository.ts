@@ -19,6 +19,9 @@ import {
 } from './sessionRecord';
 import type {Repository} from './StorageQueue';
 
+/** Fills a screen, and decodes without a noticeable pause. */
+const SUMMARY_BATCH_SIZE = 25;
+
 function getAllSessionKeys(sessionId: string): string[] {
   return [getSessionKey(sessionId), ...getChunkKeys(sessionId)];
 }
@@ -99,17 +102,16 @@ export class SessionRepository implements Repository {
     this.changes.emit();
   }
 
-  /** Reads the summaries that are not known yet, and no replies. */
+  /** Reads the unknown summaries, and publishes the newest ones early. */
   async loadSummaries(): Promise<void> {
     if (this.loadStatus !== 'loaded') {
       throw new Error(`loadStatus must be loaded, received ${this.loadStatus}`);
     }
     const ids = this.sessionIds.filter(id => !this.summaries.has(id));
-    const values = await this.store.getMany(ids.map(getSessionKey));
-    for (const id of ids) {
-      if (!this.removedIds.has(id)) {
-        this.summaries.set(id, decodeSession(values[getSessionKey(id)]));
-      }
+    await this.readSummaries(ids.splice(-SUMMARY_BATCH_SIZE));
+    this.changes.emit();
+    while (ids.length > 0) {
+      await this.readSummaries(ids.splice(-SUMMARY_BATCH_SIZE));
     }
     this.changes.emit();
   }
@@ -136,6 +138,15 @@ export class SessionRepository implements Repository {
     await this.writeBatch(removedIds);
     if (removedIds.length > 0) {
       await this.deleteKeys(removedIds);
+    }
+  }
+
+  private async readSummaries(ids: string[]): Promise<void> {
+    const values = await this.store.getMany(ids.map(getSessionKey));
+    for (const id of ids) {
+      if (!this.removedIds.has(id)) {
+        this.summaries.set(id, decodeSession(values[getSessionKey(id)]));
+      }
     }
   }
 

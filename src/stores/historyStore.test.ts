@@ -44,6 +44,17 @@ describe('loading', () => {
     ]);
   });
 
+  it('lists the newest sessions before it has read the rest', async () => {
+    const ids = Array.from({length: 60}, (_, index) => `id-${index}`);
+    const app = await launchWithSessions(ids);
+    const ranges = new Set();
+    app.stores.historyStore.subscribe(({sessions}) =>
+      ranges.add([sessions[0]?.id, sessions.at(-1)?.id].join()),
+    );
+    await app.history.loadSessions();
+    expect([...ranges]).toEqual([',', 'id-59,id-35', 'id-59,id-0']);
+  });
+
   it('reads no replies for the list', async () => {
     const app = await launchWithSessions(['a']);
     const calls = recordCalls(app.keyValueStore);

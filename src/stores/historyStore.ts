@@ -10,7 +10,7 @@ export interface HistoryState {
   status: 'idle' | 'loading' | 'ready' | 'failed';
   /**
    * Newest first, with the active session as of its last save. Until `status` is
-   * `ready`, only the sessions started since launch.
+   * `ready`, only the newest ones.
    */
   sessions: readonly Session[];
   /** Includes the active session and unreadable ones, whatever `status` is. */

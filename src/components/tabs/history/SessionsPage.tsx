@@ -58,9 +58,6 @@ export function SessionsPage({onSelect, onShowPing}: Props): JSX.Element {
     void historyStore.getState().loadSessions();
   }, [historyStore]);
 
-  if (status === 'idle' || status === 'loading') {
-    return <LoadingPage title="Loading sessions" />;
-  }
   if (sessions.length > 0) {
     return (
       <SessionList
@@ -69,6 +66,9 @@ export function SessionsPage({onSelect, onShowPing}: Props): JSX.Element {
         onSelect={onSelect}
       />
     );
+  }
+  if (status === 'idle' || status === 'loading') {
+    return <LoadingPage title="Loading sessions" />;
   }
   if (status === 'failed') {
     return (
