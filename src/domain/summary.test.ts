@@ -26,6 +26,11 @@ it.each([
   ['a constant 20 ms', [20], 'Stable and fast — good for gaming.'],
   ['a 2 to 4 ms LAN', [2, 4, 3, 4, 2], 'Stable and fast — good for gaming.'],
   ['a constant 120 ms', [120], 'Good for browsing, with some delay.'],
+  [
+    'a step from 15 to 80 ms',
+    [...Array(15).fill(15), ...Array(15).fill(80)],
+    'Usable, but the delay is uneven.',
+  ],
   ['total loss', [null], 'This host is not answering.'],
   ['50% loss', [20, null], 'Poor — lost pings will break up calls.'],
 ])('summarizes %s', (_, pattern, expected) => {

@@ -5,8 +5,9 @@ import type {Grade} from './session';
 
 type Factor = 'loss' | 'latency' | 'jitter' | 'stability';
 
-/** Below this, a low stability share is noise: 2 to 4 ms is a healthy LAN. */
-const NEGLIGIBLE_JITTER_MS = 5;
+/** Below both, a low stability share is noise: 2 to 4 ms is a healthy LAN. */
+const MAX_LAN_AVG_MS = 20;
+const MAX_LAN_JITTER_MS = 5;
 const MIN_GAMING_SUB_SCORE = 80;
 
 /** Each sentence claims only what its grade and weakest factor establish. */
@@ -51,13 +52,15 @@ const SUMMARIES: Record<Grade, Record<Factor, string>> = {
 
 /** Ties go to the earliest factor in the list. */
 function findWeakestFactor(quality: QualityScore): [Factor, number] {
-  const isJitterNegligible = (quality.jitterMs ?? 0) < NEGLIGIBLE_JITTER_MS;
+  const isLan =
+    (quality.avgMs ?? 0) < MAX_LAN_AVG_MS &&
+    (quality.jitterMs ?? 0) < MAX_LAN_JITTER_MS;
   const loss: [Factor, number] = ['loss', quality.lossScore];
   const factors: [Factor, number][] = [
     loss,
     ['latency', quality.latencyScore],
     ['jitter', quality.jitterScore],
-    ['stability', isJitterNegligible ? 100 : quality.stabilityScore],
+    ['stability', isLan ? 100 : quality.stabilityScore],
   ];
   return least(factors, ([, score]) => score) ?? loss;
 }

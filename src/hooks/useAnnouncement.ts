@@ -1,9 +1,13 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {useIsVisible} from './useVisibleStore';
 
-/** Reads `message` aloud when it appears or changes. iOS has no live regions. */
+/** Reads `message` aloud when it comes into view. iOS has no live regions. */
 export function useAnnouncement(message: string): void {
+  const isVisible = useIsVisible();
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (isVisible) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [isVisible, message]);
 }

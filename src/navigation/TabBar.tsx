@@ -4,7 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import Radio from 'lucide-react-native/icons/radio';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type {JSX} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {Icon} from '../components/ui/Icon';
 import {Touchable} from '../components/ui/Touchable';
 import {Typography} from '../components/ui/Typography';
@@ -17,6 +17,9 @@ const TABS = [
   {name: 'History', glyph: History},
   {name: 'Settings', glyph: SlidersHorizontal},
 ];
+
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({
   state,
@@ -34,7 +37,7 @@ export function TabBar({
             <Touchable
               key={name}
               testID={`tab-${name.toLowerCase()}`}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

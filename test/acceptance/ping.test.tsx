@@ -188,7 +188,7 @@ describe('hints', () => {
     app.pingProbe.script = () => 'unreachable';
     await app.startPing('192.168.1.20');
     await app.advanceTime(5000);
-    await app.press(screen.getByRole('button', {name: 'Settings'}));
+    await app.press(screen.getByText('Open Settings'));
     expect(app.systemUi.hasOpenedAppSettings).toBe(true);
   });
 

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {version} from '../../package.json';
+import {createFakeServices} from '../fakes/fakeServices';
 import {launchApp} from './launchApp';
 
 async function showSettings(app) {
@@ -121,6 +122,14 @@ it('shows the version and the privacy statement', async () => {
   expect(screen.getByText('Your data stays on your phone')).toBeOnTheScreen();
 });
 
+it('steps the volume with a screen reader', async () => {
+  const app = await launchInSettings();
+  fireEvent(screen.getByLabelText('Volume'), 'accessibilityAction', {
+    nativeEvent: {actionName: 'decrement'},
+  });
+  expect(app.sonarPlayer.tones).toMatchObject([{volume: 0.45}]);
+});
+
 describe('lowering the history limit', () => {
   it('does not ask when no session would be deleted', async () => {
     const app = await launchInSettings(3);
@@ -135,6 +144,15 @@ describe('lowering the history limit', () => {
     expect(screen.getByText('Delete 2 sessions?')).toBeOnTheScreen();
     await app.pressById('confirm-button');
     expect(getSessionCount(await app.restart())).toBe(1);
+  });
+
+  it('asks when the stored sessions could not be counted', async () => {
+    const services = createFakeServices();
+    services.keyValueStore.failsReads = true;
+    const app = await launchApp(services);
+    await app.pressById('tab-settings');
+    await submitText(app, 'history-limit-input', '5');
+    expect(screen.getByText('Delete older sessions?')).toBeOnTheScreen();
   });
 
   it('restores the field on Cancel', async () => {

@@ -23,7 +23,10 @@ function DiagnosisBanner(): JSX.Element | null {
         glyph={Lock}
         title="Local network access may be off"
         detail="Allow it to ping devices on your Wi-Fi."
-        action={{label: 'Settings', onPress: () => systemUi.openAppSettings()}}
+        action={{
+          label: 'Open Settings',
+          onPress: () => systemUi.openAppSettings(),
+        }}
       />
     );
   }

@@ -42,7 +42,7 @@ export function Banner({
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Typography size="small" isBold isDense>
+          <Typography size="small" isBold isDense style={styles.actionLabel}>
             {action.label}
           </Typography>
         </Touchable>
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: METRICS.radius,
   },
   text: {flex: 1, paddingVertical: 10},
-  action: {alignItems: 'flex-end'},
+  action: {maxWidth: '28%'},
+  actionLabel: {textAlign: 'right'},
 });

@@ -1,5 +1,12 @@
 import type {JSX} from 'react';
-import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import {useColors} from '../../hooks/useTheme';
 import {
   FONTS,
@@ -28,6 +35,14 @@ export function getFontStyle(isMono: boolean, isBold: boolean): TextStyle {
   return isBold ? styles.textBold : styles.text;
 }
 
+function getLargestDenseSize(size: TextSize): TextStyle {
+  const {fontSize, lineHeight} = TEXT_SIZES[size];
+  return {
+    fontSize: fontSize * MAX_DENSE_FONT_SCALE,
+    lineHeight: lineHeight * MAX_DENSE_FONT_SCALE,
+  };
+}
+
 /** The one text component. */
 export function Typography({
   size = 'body',
@@ -39,12 +54,18 @@ export function Typography({
   ...textProps
 }: Props): JSX.Element {
   const colors = useColors();
+  // Android applies maxFontSizeMultiplier to the font size but not the line height.
+  const needsManualLimit =
+    isDense &&
+    Platform.OS === 'android' &&
+    PixelRatio.getFontScale() > MAX_DENSE_FONT_SCALE;
   return (
     <Text
+      allowFontScaling={!needsManualLimit}
       maxFontSizeMultiplier={isDense ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         getFontStyle(isMono, isBold),
-        sizeStyles[size],
+        needsManualLimit ? getLargestDenseSize(size) : sizeStyles[size],
         {color: colors[color]},
         style,
       ]}

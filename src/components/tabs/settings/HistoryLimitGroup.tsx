@@ -7,12 +7,27 @@ import {NumericRow} from './NumericRow';
 import {SettingsGroup} from './SettingsGroup';
 import {useUpdateSettings} from './useUpdateSettings';
 
+function describeDeletion(limit: number, sessionCount: number | null) {
+  const effect = `A limit of ${formatCount(limit)} keeps the newest and deletes the rest. This can't be undone.`;
+  return sessionCount === null
+    ? {title: 'Delete older sessions?', message: effect}
+    : {
+        title: `Delete ${formatQuantity(sessionCount - limit, 'session', 'sessions')}?`,
+        message: `You have ${formatCount(sessionCount)} saved sessions. ${effect}`,
+      };
+}
+
 /** Asks before applying a limit that deletes sessions. */
 export function HistoryLimitGroup(): JSX.Element {
-  const {historyStore} = useAppStores();
+  const {historyStore, storageStatusStore} = useAppStores();
   const updateSettings = useUpdateSettings();
   const historyLimit = useSetting('historyLimit');
   const sessionCount = useStore(historyStore, state => state.sessionCount);
+  // After a failed read, sessionCount can omit stored sessions.
+  const isCountUnknown = useStore(
+    storageStatusStore,
+    state => state.hasReadFailure,
+  );
   const [proposedLimit, setProposedLimit] = useState<number | null>(null);
 
   function applyLimit(limit: number) {
@@ -21,7 +36,7 @@ export function HistoryLimitGroup(): JSX.Element {
   }
 
   function requestLimit(limit: number) {
-    if (limit < sessionCount) {
+    if (limit < (isCountUnknown ? historyLimit : sessionCount)) {
       setProposedLimit(limit);
     } else {
       applyLimit(limit);
@@ -39,8 +54,10 @@ export function HistoryLimitGroup(): JSX.Element {
       </SettingsGroup>
       {proposedLimit !== null && (
         <ConfirmDialog
-          title={`Delete ${formatQuantity(sessionCount - proposedLimit, 'session', 'sessions')}?`}
-          message={`You have ${formatCount(sessionCount)} saved sessions. A limit of ${formatCount(proposedLimit)} keeps the newest and deletes the rest. This can't be undone.`}
+          {...describeDeletion(
+            proposedLimit,
+            isCountUnknown ? null : sessionCount,
+          )}
           confirmLabel="Delete"
           onConfirm={() => applyLimit(proposedLimit)}
           onCancel={() => setProposedLimit(null)}

@@ -1,19 +1,15 @@
-import Slider from '@react-native-community/slider';
-import Volume from 'lucide-react-native/icons/volume';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import type {JSX} from 'react';
 import {StyleSheet, Switch, View} from 'react-native';
 import {useStore} from 'zustand';
 import type {Voice} from '../../../domain/settings';
 import {useAppStores, useSetting} from '../../../hooks/useAppStores';
 import {useColors} from '../../../hooks/useTheme';
-import {METRICS} from '../../../styles/theme';
-import {Icon} from '../../ui/Icon';
 import {SegmentedControl, type Segment} from '../../ui/SegmentedControl';
 import {Touchable} from '../../ui/Touchable';
 import {SettingLabel} from './SettingLabel';
 import {SettingsGroup} from './SettingsGroup';
 import {useUpdateSettings} from './useUpdateSettings';
+import {VolumeSlider} from './VolumeSlider';
 
 const VOICE_SEGMENTS: Segment<Voice>[] = [
   {value: 'sine', label: 'Sine'},
@@ -77,37 +73,6 @@ function VoicePicker(): JSX.Element {
   );
 }
 
-function VolumeSlider(): JSX.Element {
-  const colors = useColors();
-  const {sonar} = useAppStores();
-  const updateSettings = useUpdateSettings();
-  const volumePct = Math.round(useSetting('volume') * 100);
-  const setVolumePct = (value: number) => updateSettings({volume: value / 100});
-  return (
-    <View style={styles.row}>
-      <Icon glyph={Volume} size={18} color="textSecondary" />
-      <Slider
-        testID="volume-slider"
-        accessibilityLabel="Volume"
-        value={volumePct}
-        maximumValue={100}
-        step={5}
-        tapToSeek
-        onValueChange={setVolumePct}
-        onSlidingComplete={value => {
-          setVolumePct(value);
-          sonar.playSample();
-        }}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
-      <Icon glyph={Volume2} size={18} color="textSecondary" />
-    </View>
-  );
-}
-
 export function SonarGroup(): JSX.Element {
   return (
     <SettingsGroup title="Sonar">
@@ -121,5 +86,4 @@ export function SonarGroup(): JSX.Element {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 10},
   switch: {pointerEvents: 'none'},
-  slider: {flex: 1, height: METRICS.touchTarget},
 });

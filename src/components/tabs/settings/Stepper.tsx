@@ -35,7 +35,7 @@ export function Stepper({
   isFocused,
   onFocusChange,
 }: Props): JSX.Element {
-  const {denseFontScale} = useLayoutClass();
+  const {denseFontScale, widthClass} = useLayoutClass();
   const unitWidth = unit ? UNIT_WIDTH * denseFontScale : 0;
   return (
     <FieldFrame isFocused={isFocused} hasError={field.error !== null}>
@@ -46,7 +46,11 @@ export function Stepper({
         disabled={!field.canStep(-1)}
         onPress={() => field.stepValue(-1)}
       />
-      <View style={[styles.value, {width: VALUE_WIDTH * denseFontScale}]}>
+      <View
+        style={[
+          widthClass === 'narrow' && styles.stretched,
+          {width: VALUE_WIDTH * denseFontScale},
+        ]}>
         <TextField
           testID={testID}
           aria-label={label + UNIT_NAMES[unit]}
@@ -92,7 +96,9 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  value: {flexGrow: 1},
+  // Only for a stepper with a line to itself: in Yoga, a growing child makes its
+  // content-sized parent take the label's width too.
+  stretched: {flexGrow: 1},
   input: {height: METRICS.touchTarget, textAlign: 'center'},
   // An invisible copy of the text puts the unit right after the centered digits.
   unitOverlay: {
