@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 import type {Reply, TimelineEntry} from '../domain/reply';
 import type {Session} from '../domain/session';
@@ -23,6 +23,9 @@ export interface SessionRecord {
   content: SessionReplies | 'loading' | 'failed';
   retry: () => void;
 }
+
+/** About one per point of the chart's width. */
+const CHART_STEP_COUNT = 300;
 
 type StoredRows = RowSource | 'loading' | 'failed';
 
@@ -54,6 +57,30 @@ function readReplies(rows: RowSource): SessionReplies {
 }
 
 /**
+ * Reading every reply takes time in proportion to their number, so a running
+ * session reads again only once its new replies amount to a step on the chart.
+ */
+function useReplies(
+  rows: StoredRows,
+  isRunning: boolean,
+): SessionRecord['content'] {
+  const [lastRead, setLastRead] = useState<SessionReplies | null>(null);
+  if (typeof rows === 'string') {
+    return rows;
+  }
+  if (lastRead) {
+    const newCount = rows.replyCounts.all - lastRead.rows.replyCounts.all;
+    const isRecent = newCount < lastRead.replies.length / CHART_STEP_COUNT;
+    if (rows === lastRead.rows || (isRunning && isRecent)) {
+      return {...lastRead, rows};
+    }
+  }
+  const replies = readReplies(rows);
+  setLastRead(replies);
+  return replies;
+}
+
+/**
  * A session with its replies. The latest session comes from memory and follows
  * each reply; any other is read from storage. `sessionId` must not change.
  */
@@ -66,9 +93,6 @@ export function useSessionRecord(sessionId: string): SessionRecord {
   );
   const [storedRows, retry] = useStoredRows(sessionId, live === null);
   const rows = live?.rows ?? storedRows;
-  const content = useMemo(
-    () => (typeof rows === 'string' ? rows : readReplies(rows)),
-    [rows],
-  );
+  const content = useReplies(rows, live?.session.state === 'running');
   return {session: saved ? (live?.session ?? saved) : null, content, retry};
 }

@@ -157,6 +157,24 @@ describe('the active session', () => {
     expect(getRowSeqs()[0]).toBe(23);
   });
 
+  it('follows each reply in the table of a long session', async () => {
+    const {app} = await openDetail(await runSession(1000));
+    await app.advanceTime(1000);
+    expect(getRowSeqs()[0]).toBe(1001);
+  });
+
+  it('includes the last reply of a long session in the median after Stop', async () => {
+    const app = await launchApp();
+    app.pingProbe.script = seq => seq / 5;
+    await app.pressById('tab-history');
+    await act(() => app.stores.sessionController.start('example.com'));
+    await app.advanceTime(998_500);
+    await openDetail(app);
+    await app.advanceTime(2000);
+    await act(() => app.stores.sessionController.stop());
+    expect(getText('stat-median')).toBe('100.2');
+  });
+
   it('offers Delete only once it has ended', async () => {
     const {app} = await openDetail(await runSession());
     expect(screen.queryByTestId('delete-session-button')).toBeNull();

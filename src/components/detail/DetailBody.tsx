@@ -88,7 +88,8 @@ export function DetailBody(props: Props): JSX.Element {
           <>
             {overview}
             <LatencyChart
-              content={loaded}
+              timeline={loaded.timeline}
+              replies={loaded.replies}
               intervalMs={session.intervalMs}
               subtitle={describeRetention(session)}
             />

@@ -35,15 +35,15 @@ const ACTION_LIST = Object.entries(SCREEN_READER_ACTIONS).map(
   ([name, [label]]) => ({name, label}),
 );
 
-interface Props {
-  content: SessionReplies;
+interface Props extends Pick<SessionReplies, 'timeline' | 'replies'> {
   intervalMs: number;
   subtitle: string | null;
 }
 
 /** RTT over time, with zoom, pan and a readout of the tapped reply. */
 export const LatencyChart = memo(function LatencyChart({
-  content: {timeline, replies},
+  timeline,
+  replies,
   intervalMs,
   subtitle,
 }: Props) {

@@ -8,6 +8,8 @@ import {FieldFrame} from '../ui/FieldFrame';
 import {TextField} from '../ui/TextField';
 import {HostLabel} from './HostLabel';
 
+const TWO_LINE_HEIGHT = 42;
+
 interface Props {
   form: HostForm;
   hasError: boolean;
@@ -23,10 +25,17 @@ export function HostField({
   trailing,
 }: Props): JSX.Element {
   const styles = useStyles();
-  const {widthClass} = useLayoutClass();
+  const {widthClass, denseFontScale} = useLayoutClass();
+  const height = Math.max(
+    METRICS.controlHeight,
+    TWO_LINE_HEIGHT * denseFontScale,
+  );
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame isFocused={isFocused} hasError={hasError} style={styles.frame}>
+    <FieldFrame
+      isFocused={isFocused}
+      hasError={hasError}
+      style={[styles.frame, {height}]}>
       <View style={styles.content}>
         <TextField
           testID="host-input"
@@ -63,7 +72,7 @@ export function HostField({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {flex: 1, height: METRICS.controlHeight},
+  frame: {flex: 1},
   content: {flex: 1, marginLeft: METRICS.cardPadding - 1},
   endPadding: {width: METRICS.cardPadding},
   input: {flex: 1},

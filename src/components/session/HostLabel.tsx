@@ -1,8 +1,9 @@
 import type {JSX} from 'react';
+import {useLayoutClass} from '../../hooks/useLayoutClass';
 import {Typography} from '../ui/Typography';
 
-/** The longest IPv4 address. */
-const MAX_FULL_SIZE_LENGTH = 15;
+/** The characters that fit on one line of the field at full size. */
+const MAX_SHORT_LENGTH = {regular: 15, compact: 11, narrow: 8};
 
 interface Props {
   host: string;
@@ -12,14 +13,13 @@ interface Props {
 /** A host and its address in at most two lines, which fit in a field. */
 export function HostLabel({host, resolvedIp}: Props): JSX.Element {
   const hasAddress = Boolean(resolvedIp) && resolvedIp !== host;
+  const isShort = host.length <= MAX_SHORT_LENGTH[useLayoutClass().widthClass];
   return (
     <>
       <Typography
-        size={host.length > MAX_FULL_SIZE_LENGTH ? 'small' : 'body'}
+        size={isShort ? 'body' : 'small'}
         isMono
-        numberOfLines={
-          hasAddress || host.length <= MAX_FULL_SIZE_LENGTH ? 1 : 2
-        }>
+        numberOfLines={hasAddress || isShort ? 1 : 2}>
         {host}
       </Typography>
       {hasAddress && (
