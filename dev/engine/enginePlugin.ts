@@ -2,10 +2,10 @@ import type {IncomingMessage} from 'node:http';
 import type {Duplex} from 'node:stream';
 import type {Plugin, PreviewServer, ViteDevServer} from 'vite';
 import {WebSocketServer} from 'ws';
-import {buildEngine} from './buildEngine';
-import {ENGINE_PATH} from './protocol';
-import {isOwnRequest} from './requestGuard';
-import {serveEngine} from './serveEngine';
+import {buildEngine} from './buildEngine.ts';
+import {ENGINE_PATH} from './protocol.ts';
+import {isOwnRequest} from './requestGuard.ts';
+import {serveEngine} from './serveEngine.ts';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const MAX_REQUEST_BYTES = 64 * 1024;

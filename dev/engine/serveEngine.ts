@@ -1,8 +1,8 @@
 import {spawn, type ChildProcessWithoutNullStreams} from 'node:child_process';
 import {createInterface} from 'node:readline';
 import type {WebSocket} from 'ws';
-import {readGateway} from './gateway';
-import {FIELD_SEPARATOR, type EngineMessage} from './protocol';
+import {readGateway} from './gateway.ts';
+import {FIELD_SEPARATOR, type EngineMessage} from './protocol.ts';
 
 const RESTART_HINT =
   'Reload this page. If that does not help, delete build/engine and run "npm run dev" again.';

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {pinch} from '../../test/e2e/touch';
+import {pinchFingers} from '../../test/e2e/touch';
 import type {ScreenState} from './ScreenState';
 
 type Action = NonNullable<ScreenState['act']>;
@@ -42,7 +42,7 @@ export const DETAIL_STATES: Record<string, ScreenState> = {
   'no-replies': openSession('detail-no-replies'),
   failed: openSession('detail-failed'),
   zoomed: openSession('detail', async page =>
-    pinch(page, await revealChart(page, 0.7), 30, 140),
+    pinchFingers(page, await revealChart(page, 0.7), 30, 140),
   ),
   selected: openSession('detail', async page => {
     const {x, y} = await revealChart(page, 0.95);

@@ -1,11 +1,11 @@
 import type {Page} from '@playwright/test';
-import {drag} from '../../test/e2e/touch';
+import {dragFinger} from '../../test/e2e/touch';
 import type {ScreenState} from './ScreenState';
 
 async function swipeRow(page: Page, name: RegExp): Promise<void> {
   const row = page.getByRole('button', {name}).first();
   const y = ((await row.boundingBox())?.y ?? 0) + 20;
-  await drag(page, {x: 240, y}, {x: 100, y});
+  await dragFinger(page, {x: 240, y}, {x: 100, y});
 }
 
 function showFavorites(page: Page): Promise<void> {

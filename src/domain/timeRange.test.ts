@@ -9,20 +9,25 @@ import {
 
 const FULL_RANGE = {startMs: 0, spanMs: 100_000};
 
-function zoom(range, scale, focalRatio) {
+function applyZoom(range, scale, focalRatio) {
   return zoomRange(range, {scale, focalRatio}, FULL_RANGE, 1000);
 }
 
 it('keeps the time at the focal point in position', () => {
-  expect(zoom(FULL_RANGE, 4, 0.8)).toEqual({startMs: 60_000, spanMs: 25_000});
+  expect(applyZoom(FULL_RANGE, 4, 0.8)).toEqual({
+    startMs: 60_000,
+    spanMs: 25_000,
+  });
 });
 
 it('zooms in no further than eight intervals', () => {
-  expect(zoom(FULL_RANGE, 1000, 0).spanMs).toBe(8000);
+  expect(applyZoom(FULL_RANGE, 1000, 0).spanMs).toBe(8000);
 });
 
 it('zooms out no further than the full range', () => {
-  expect(zoom({startMs: 70_000, spanMs: 20_000}, 0.01, 0)).toEqual(FULL_RANGE);
+  expect(applyZoom({startMs: 70_000, spanMs: 20_000}, 0.01, 0)).toEqual(
+    FULL_RANGE,
+  );
 });
 
 it.each([

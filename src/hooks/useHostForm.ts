@@ -10,7 +10,7 @@ export interface HostForm {
   suggestion: string | null;
   setText: (text: string) => void;
   /** The normalized text, or null after marking the field invalid. */
-  validate: () => string | null;
+  validateText: () => string | null;
   submitText: () => void;
   submitHost: (host: string) => void;
 }
@@ -24,7 +24,7 @@ export function useHostForm(onSubmitted?: () => void): HostForm {
     setField({text: newText, isInvalid: false});
   }
 
-  function validate() {
+  function validateText() {
     const host = parseHost(text);
     setField({text, isInvalid: host === null});
     return host;
@@ -39,7 +39,7 @@ export function useHostForm(onSubmitted?: () => void): HostForm {
   }
 
   function submitText() {
-    const host = validate();
+    const host = validateText();
     if (host !== null) {
       submitHost(host);
     }
@@ -51,7 +51,7 @@ export function useHostForm(onSubmitted?: () => void): HostForm {
     isInvalid,
     suggestion,
     setText,
-    validate,
+    validateText,
     submitText,
     submitHost,
   };

@@ -145,7 +145,7 @@ it('clears all but the live session and the favorites', async () => {
   await app.startPing('9.9.9.9');
   await app.pressById('favorite-button');
   await app.pressById('tab-history');
-  await app.press(screen.getByText('Clear all'));
+  await app.pressElement(screen.getByText('Clear all'));
   expect(screen.getByText(/^2 sessions will be deleted/)).toBeOnTheScreen();
   await app.pressById('confirm-button');
   expect(getRowLabels()).toEqual([expect.stringMatching(/^9\.9\.9\.9, Live/)]);

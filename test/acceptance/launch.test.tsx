@@ -29,6 +29,6 @@ it('recovers from a rendering error with the session still running', async () =>
 
   act(() => favoritesStore.setState({favorites: []}));
   await app.advanceTime(1100);
-  await app.press(screen.getByText('Try again'));
+  await app.pressElement(screen.getByText('Try again'));
   expect(screen.getByTestId('reply-row-2')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ export async function launchApp(services = createFakeServices()) {
   const advanceTime = durationMs =>
     act(() => services.clock.advanceBy(durationMs));
 
-  async function press(element) {
+  async function pressElement(element) {
     fireEvent.press(element);
     await advanceTime(0);
   }
@@ -24,12 +24,12 @@ export async function launchApp(services = createFakeServices()) {
     ...services,
     stores,
     advanceTime,
-    press,
-    pressById: testId => press(screen.getByTestId(testId)),
-    pressByLabel: label => press(screen.getByLabelText(label)),
+    pressElement,
+    pressById: testId => pressElement(screen.getByTestId(testId)),
+    pressByLabel: label => pressElement(screen.getByLabelText(label)),
     async startPing(text) {
       fireEvent.changeText(screen.getByTestId('host-input'), text);
-      await press(screen.getByTestId('start-stop-button'));
+      await pressElement(screen.getByTestId('start-stop-button'));
     },
     /** A new app instance on the same stored data. */
     restart() {

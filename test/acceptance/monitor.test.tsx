@@ -78,7 +78,7 @@ it('pauses the session that the Ping tab shows', async () => {
 it('repeats a stopped session', async () => {
   const app = await openMonitor(5);
   await act(() => app.stores.sessionController.stop());
-  await app.press(screen.getByText('Ping again'));
+  await app.pressElement(screen.getByText('Ping again'));
   expect(getSession(app)).toMatchObject({host: '192.0.2.1', state: 'running'});
 });
 
@@ -139,7 +139,7 @@ describe('host sheet', () => {
 
   async function submitText(app, sheet, text) {
     fireEvent.changeText(sheet.getByTestId('host-input'), text);
-    await app.press(sheet.getByLabelText('Start'));
+    await app.pressElement(sheet.getByLabelText('Start'));
   }
 
   function finishAnimations() {
@@ -157,7 +157,7 @@ describe('host sheet', () => {
     ['Ping example.net', 'example.net'],
   ])('starts the row "%s" and closes', async (label, host) => {
     const {app, sheet} = await openSheet();
-    await app.press(sheet.getByLabelText(label));
+    await app.pressElement(sheet.getByLabelText(label));
     await finishAnimations();
     expect(getSession(app).host).toBe(host);
     expect(screen.queryByTestId('bottom-sheet')).toBeNull();

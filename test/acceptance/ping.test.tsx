@@ -95,7 +95,7 @@ describe('host field', () => {
   it('offers the host inside a pasted URL', async () => {
     const app = await launchApp();
     await app.startPing('https://example.com/status');
-    await app.press(screen.getByText('Ping example.com'));
+    await app.pressElement(screen.getByText('Ping example.com'));
     expect(getSavedSessions(app)).toMatchObject([{host: 'example.com'}]);
   });
 
@@ -188,7 +188,7 @@ describe('hints', () => {
     app.pingProbe.script = () => 'unreachable';
     await app.startPing('192.168.1.20');
     await app.advanceTime(5000);
-    await app.press(screen.getByText('Open Settings'));
+    await app.pressElement(screen.getByText('Open Settings'));
     expect(app.systemUi.hasOpenedAppSettings).toBe(true);
   });
 

@@ -81,7 +81,7 @@ describe('scrolled back', () => {
     const app = await startScript([], 19_100);
     scrollTo(50);
     await app.advanceTime(1000);
-    await app.press(screen.getByText('1 new reply'));
+    await app.pressElement(screen.getByText('1 new reply'));
     await app.advanceTime(1000);
     expect(getRowSeqs()[0]).toBe(22);
   });

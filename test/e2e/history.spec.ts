@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {drag} from './touch';
+import {dragFinger} from './touch';
 
 /** Chromium drops a tap that interrupts a fling. */
 const FLING_MS = 500;
@@ -18,7 +18,7 @@ function getRow(page, name) {
 
 async function swipeRow(page, row, distance = -140) {
   const y = (await row.boundingBox()).y + 20;
-  await drag(page, {x: 200, y}, {x: 200 + distance, y});
+  await dragFinger(page, {x: 200, y}, {x: 200 + distance, y});
   await page.waitForTimeout(FLING_MS);
 }
 
@@ -85,7 +85,7 @@ test('does not swipe the live row', async ({page}) => {
 test('scrolls on a vertical drag over the rows', async ({page}) => {
   await showHistory(page, 'history');
   await getRow(page, '1.1.1.1').waitFor();
-  await drag(page, {x: 200, y: 600}, {x: 190, y: 250});
+  await dragFinger(page, {x: 200, y: 600}, {x: 190, y: 250});
   await expect(page.getByText('Today')).not.toBeInViewport();
   expect(await countOpenRows(page)).toBe(0);
 });

@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {drag} from './touch';
+import {dragFinger} from './touch';
 
 /** Returns the sheet and a point on its title row, once it has stopped sliding. */
 async function openSheet(page) {
@@ -14,13 +14,13 @@ async function openSheet(page) {
 
 test('closes the sheet after a long drag', async ({page}) => {
   const {sheet, handle} = await openSheet(page);
-  await drag(page, handle, {...handle, y: handle.y + 220});
+  await dragFinger(page, handle, {...handle, y: handle.y + 220});
   await expect(sheet).toHaveCount(0);
 });
 
 test('returns the sheet after a short drag', async ({page}) => {
   const {sheet, box, handle} = await openSheet(page);
-  await drag(page, handle, {...handle, y: handle.y + 40});
+  await dragFinger(page, handle, {...handle, y: handle.y + 40});
   await expect.poll(() => sheet.boundingBox()).toEqual(box);
 });
 

@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {drag, pinch} from './touch';
+import {dragFinger, pinchFingers} from './touch';
 
 /** Opens a 3,600-reply session, and returns its chart with a point on it. */
 async function openChart(page, ratio = 0.5) {
@@ -24,7 +24,7 @@ async function readRange(chart) {
 
 test('zooms around the fingers', async ({page}) => {
   const {chart, point, fullRange} = await openChart(page, 0.7);
-  await pinch(page, point, 40, 220);
+  await pinchFingers(page, point, 40, 220);
   const {start, span} = await readRange(chart);
   expect(span).toBeLessThan(fullRange.span / 2);
   const focalRatio = (start + 0.7 * span - fullRange.start) / fullRange.span;
@@ -34,7 +34,7 @@ test('zooms around the fingers', async ({page}) => {
 test('leaves the drawing unstretched after a pinch', async ({page}) => {
   const {chart, point} = await openChart(page);
   const before = await chart.locator('svg').boundingBox();
-  await pinch(page, point, 40, 220);
+  await pinchFingers(page, point, 40, 220);
   await expect
     .poll(async () => {
       const {x, width} = await chart.locator('svg').boundingBox();
@@ -45,16 +45,16 @@ test('leaves the drawing unstretched after a pinch', async ({page}) => {
 
 test('pans with the finger while zoomed', async ({page}) => {
   const {chart, box, point} = await openChart(page);
-  await pinch(page, point, 40, 200);
+  await pinchFingers(page, point, 40, 200);
   const before = await readRange(chart);
-  await drag(page, point, {...point, x: point.x - box.width / 3});
+  await dragFinger(page, point, {...point, x: point.x - box.width / 3});
   const after = await readRange(chart);
   expect((after.start - before.start) / before.span).toBeCloseTo(1 / 3, 1);
 });
 
 test('resets with a double tap', async ({page}) => {
   const {chart, point, fullRange} = await openChart(page);
-  await pinch(page, point, 40, 200);
+  await pinchFingers(page, point, 40, 200);
   await expect(page.getByLabel('Reset chart')).toBeVisible();
   const session = await page.context().newCDPSession(page);
   // Queued together, so that a slow machine does not separate the two taps.
@@ -83,10 +83,10 @@ for (const isZoomed of [false, true]) {
   }) => {
     const {chart, box, point} = await openChart(page);
     if (isZoomed) {
-      await pinch(page, point, 40, 200);
+      await pinchFingers(page, point, 40, 200);
     }
     const range = await readRange(chart);
-    await drag(page, point, {x: point.x + 10, y: point.y - 150});
+    await dragFinger(page, point, {x: point.x + 10, y: point.y - 150});
     expect((await chart.boundingBox()).y).toBeLessThan(box.y - 100);
     expect(await readRange(chart)).toEqual(range);
   });

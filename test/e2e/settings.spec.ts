@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {drag} from './touch';
+import {dragFinger} from './touch';
 
 async function showSettings(page, url = '/?scenario=empty&frozen') {
   await page.goto(url);
@@ -39,7 +39,7 @@ test('plays a sample at the dragged volume', async ({page}) => {
     .getByTestId('volume-slider')
     .boundingBox();
   const from = {x: x + width / 2, y: y + height / 2};
-  await drag(page, from, {x: x + width, y: from.y});
+  await dragFinger(page, from, {x: x + width, y: from.y});
   await expect
     .poll(() => page.evaluate(() => window.scenario.sonarPlayer.tones))
     .toMatchObject([{volume: 1}]);

@@ -29,12 +29,12 @@ async function moveFingers(page: Page, paths: [Point, Point][]): Promise<void> {
   await session.detach();
 }
 
-export function drag(page: Page, from: Point, to: Point): Promise<void> {
+export function dragFinger(page: Page, from: Point, to: Point): Promise<void> {
   return moveFingers(page, [[from, to]]);
 }
 
 /** Changes the horizontal distance between two fingers around `center`. */
-export function pinch(
+export function pinchFingers(
   page: Page,
   center: Point,
   fromDistance: number,

@@ -64,7 +64,7 @@ export const LatencyChart = memo(function LatencyChart({
   const layout = size && computeChartLayout(entries, range, size);
   const marker = selectedReply ? layout?.placeReply(selectedReply) : undefined;
 
-  function reset() {
+  function resetChart() {
     setSelectedReply(null);
     applyAction({type: 'reset'});
   }
@@ -86,7 +86,7 @@ export const LatencyChart = memo(function LatencyChart({
         selectedReply={selectedReply}
         isZoomable={isZoomable(fullRange, intervalMs)}
         isZoomed={view.isZoomed}
-        onReset={reset}
+        onReset={resetChart}
       />
       <View>
         {layout && <RttAxis maxMs={layout.axisMaxMs} />}
@@ -130,7 +130,7 @@ export const LatencyChart = memo(function LatencyChart({
                       findNearestReply(layout.points, {x: x + size.width, y}),
                     )
                   }
-                  onDoubleTap={reset}
+                  onDoubleTap={resetChart}
                 />
               </>
             )}

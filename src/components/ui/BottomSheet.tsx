@@ -40,7 +40,7 @@ interface Props {
   /** Called once the sheet has left the screen. */
   onClosed: () => void;
   /** The content must pad itself by the bottom safe area inset. */
-  children: (close: () => void) => ReactNode;
+  children: (closeSheet: () => void) => ReactNode;
 }
 
 /** A modal sheet above the keyboard. It shows for as long as it is mounted. */
@@ -52,7 +52,7 @@ export function BottomSheet({title, onClosed, children}: Props): JSX.Element {
 
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
 
-  function close() {
+  function closeSheet() {
     Keyboard.dismiss();
     offset.set(
       withTiming(height, SLIDE, isFinished => {
@@ -71,7 +71,7 @@ export function BottomSheet({title, onClosed, children}: Props): JSX.Element {
     onDeactivate: event => {
       const distance = offset.get() + event.velocityY * COAST_SECONDS;
       if (!event.canceled && distance > CLOSE_DISTANCE) {
-        scheduleOnRN(close);
+        scheduleOnRN(closeSheet);
       } else {
         offset.set(withTiming(0, SLIDE));
       }
@@ -90,7 +90,7 @@ export function BottomSheet({title, onClosed, children}: Props): JSX.Element {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={close}>
+      onRequestClose={closeSheet}>
       {/* On Android a modal is a separate window, outside the app's root view. */}
       <GestureHandlerRootView style={styles.fill}>
         <Animated.View style={[styles.backdrop, backdropStyle]} />
@@ -100,12 +100,12 @@ export function BottomSheet({title, onClosed, children}: Props): JSX.Element {
             testID="sheet-backdrop"
             aria-hidden
             focusable={false}
-            onPress={close}
+            onPress={closeSheet}
             style={[styles.fill, {minHeight: top + TOP_MARGIN}]}
           />
           <Animated.View
             testID="bottom-sheet"
-            onAccessibilityEscape={close}
+            onAccessibilityEscape={closeSheet}
             style={[styles.sheet, sheetStyle]}>
             <GestureDetector gesture={drag}>
               <View collapsable={false}>
@@ -123,12 +123,12 @@ export function BottomSheet({title, onClosed, children}: Props): JSX.Element {
                     label="Close"
                     glyph={X}
                     color="textSecondary"
-                    onPress={close}
+                    onPress={closeSheet}
                   />
                 </View>
               </View>
             </GestureDetector>
-            {children(close)}
+            {children(closeSheet)}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

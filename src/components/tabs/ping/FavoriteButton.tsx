@@ -11,7 +11,7 @@ export function FavoriteButton({form}: {form: HostForm}): JSX.Element {
   const isFavorite = isFavoriteHost(useFavorites(), parseHost(form.text) ?? '');
 
   function toggleFavorite() {
-    const host = form.validate();
+    const host = form.validateText();
     if (host !== null) {
       favoritesStore.getState().toggleFavorite(host);
     }
